@@ -1,0 +1,2 @@
+// SKELETON(library): not implemented yet.
+export const library = {};

@@ -1,0 +1,2 @@
+// SKELETON(midi): not implemented yet.
+export const midi = {};

@@ -1,0 +1,2 @@
+// SKELETON(history): not implemented yet.
+export const quickRate = {};

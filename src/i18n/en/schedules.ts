@@ -1,0 +1,2 @@
+// SKELETON(schedules): not implemented yet.
+export const schedules = {};

@@ -1,0 +1,2 @@
+// SKELETON(sync): not implemented yet.
+export type Cloud = Record<string, never>;

@@ -1,0 +1,6 @@
+// SKELETON(files): not implemented yet.
+import type { FileSystem } from './FileSystem';
+
+export function createDeviceFileSystem(): FileSystem {
+    throw new Error('Not implemented');
+}

@@ -1,0 +1,2 @@
+// SKELETON(companions): not implemented yet.
+export type Watch = Record<string, never>;

@@ -1,0 +1,45 @@
+import { addBackupListeners } from './backup/listeners';
+import { addCompanionListeners } from './companion/listeners';
+import { addFileImportListeners } from './fileImport/listeners';
+import { addIncomingShareListeners } from './incomingShare/listeners';
+import { addLaunchListeners } from './launch/listeners';
+import { addLibraryListeners } from './library/listeners';
+import { addLibraryStarsListeners } from './libraryStars/listeners';
+import { addLifecycleListeners } from './lifecycle/listeners';
+import { addLyricsListeners } from './lyrics/listeners';
+import { addMidiRenderListeners } from './midiRenders/listeners';
+import { addPlayStatsListeners } from './playStats/listeners';
+import { addPlaybackListeners } from './playback/listeners';
+import { addQueueListeners } from './queue/listeners';
+import { addQuickRateListeners } from './quickRate/listeners';
+import { addRatingLinkListeners } from './ratingLinks/listeners';
+import { addScheduleListeners } from './schedules/listeners';
+import { addSleepTimerListeners } from './sleepTimer/listeners';
+import { addStorageListeners } from './storage/listeners';
+import { addSyncListeners } from './sync/listeners';
+import { addWatchListeners } from './watch/listeners';
+import type { StartListening } from './types';
+
+/** Listeners of one action run in this order, so a rating is stored before anything else reacts to it. */
+export function addListeners(startListening: StartListening): void {
+    addStorageListeners(startListening);
+    addLifecycleListeners(startListening);
+    addLaunchListeners(startListening);
+    addPlaybackListeners(startListening);
+    addQueueListeners(startListening);
+    addPlayStatsListeners(startListening);
+    addRatingLinkListeners(startListening);
+    addFileImportListeners(startListening);
+    addLibraryListeners(startListening);
+    addLibraryStarsListeners(startListening);
+    addSyncListeners(startListening);
+    addMidiRenderListeners(startListening);
+    addLyricsListeners(startListening);
+    addScheduleListeners(startListening);
+    addSleepTimerListeners(startListening);
+    addIncomingShareListeners(startListening);
+    addCompanionListeners(startListening);
+    addWatchListeners(startListening);
+    addQuickRateListeners(startListening);
+    addBackupListeners(startListening);
+}

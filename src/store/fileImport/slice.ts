@@ -1,0 +1,2 @@
+// SKELETON(files): not implemented yet.
+export const fileImportReducer = (state: Record<string, never> = {}) => state;

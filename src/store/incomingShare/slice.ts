@@ -1,0 +1,2 @@
+// SKELETON(sharing): not implemented yet.
+export const incomingShareReducer = (state: Record<string, never> = {}) => state;

@@ -1,0 +1,2 @@
+// SKELETON(lyrics): not implemented yet.
+export const lyricsSearchReducer = (state: Record<string, never> = {}) => state;

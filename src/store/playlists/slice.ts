@@ -1,0 +1,2 @@
+// SKELETON(browse): not implemented yet.
+export const playlistsReducer = (state: Record<string, never> = {}) => state;

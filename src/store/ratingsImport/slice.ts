@@ -1,0 +1,2 @@
+// SKELETON(backup): not implemented yet.
+export const ratingsImportReducer = (state: Record<string, never> = {}) => state;

@@ -1,0 +1,4 @@
+// SKELETON(schedules): not implemented yet.
+import type { StartListening } from '../types';
+
+export function addScheduleListeners(_startListening: StartListening): void {}

@@ -1,0 +1,2 @@
+// SKELETON(schedules): not implemented yet.
+export const sleepTimerReducer = (state: Record<string, never> = {}) => state;

@@ -1,0 +1,2 @@
+// SKELETON(sync): not implemented yet.
+export const syncActivityReducer = (state: Record<string, never> = {}) => state;

@@ -1,0 +1,15 @@
+import type { ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
+import type { Services } from '@/services/Services';
+import type { Persistence } from './persistence/createPersistence';
+import type { rootReducer } from './rootReducer';
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+/** The third argument of a thunk, and `extra` of a listener. */
+export interface StoreDependencies extends Services {
+    persistence: Persistence;
+}
+
+export type AppDispatch = ThunkDispatch<RootState, StoreDependencies, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, StoreDependencies, UnknownAction>;
+export type StartListening = TypedStartListening<RootState, AppDispatch, StoreDependencies>;

@@ -1,0 +1,2 @@
+// SKELETON(companions): not implemented yet.
+export const watchReducer = (state: Record<string, never> = {}) => state;

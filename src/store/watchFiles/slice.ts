@@ -1,0 +1,2 @@
+// SKELETON(companions): not implemented yet.
+export const watchFilesReducer = (state: Record<string, never> = {}) => state;

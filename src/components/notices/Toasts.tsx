@@ -1,0 +1,73 @@
+import { useEffect, type PropsWithChildren } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import styled, { ThemeProvider } from 'styled-components/native';
+import { t } from '@/i18n';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { noticeDismissed, selectNotice } from '@/store/notice/slice';
+import { undoRatingChange } from '@/store/ratings/tapThunks';
+import { darkTheme, floatingShadow, radii } from '@/theme';
+import { TextButton } from '../buttons/TextButton';
+import { Row } from '../Layout';
+import { BodyText, COMPACT_FONT_SCALE } from '../Typography';
+
+const NOTICE_DURATION_MS = 5000;
+
+const Container = styled(Row)`
+    min-height: 46px;
+    padding: 0 4px 0 16px;
+    border-radius: ${radii.card}px;
+    border: 1px solid ${({ theme }) => theme.colors.control};
+    background-color: ${({ theme }) => theme.colors.elevatedBackground};
+`;
+
+const Message = styled(BodyText)`
+    flex: 1;
+    padding: 10px 12px 10px 0;
+    font-size: 14px;
+`;
+
+/** Dark in both themes, so that it stands out from the page. */
+function Toast({ message, children }: PropsWithChildren<{ message: string }>) {
+    useEffect(() => {
+        AccessibilityInfo.announceForAccessibility(message);
+    }, [message]);
+
+    return (
+        <ThemeProvider theme={darkTheme}>
+            <Container style={floatingShadow}>
+                <Message numberOfLines={3} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                    {message}
+                </Message>
+                {children}
+            </Container>
+        </ThemeProvider>
+    );
+}
+
+export function NoticeToast() {
+    const dispatch = useAppDispatch();
+    const notice = useAppSelector(selectNotice);
+
+    useEffect(() => {
+        if (!notice) {
+            return;
+        }
+        const timer = setTimeout(() => dispatch(noticeDismissed()), NOTICE_DURATION_MS);
+        return () => clearTimeout(timer);
+    }, [notice, dispatch]);
+
+    return (
+        notice && (
+            <Toast message={notice.message}>
+                {notice.undoEdits && (
+                    <TextButton title={t('common.undo')} onPress={() => dispatch(undoRatingChange())} />
+                )}
+            </Toast>
+        )
+    );
+}
+
+export function WriteErrorToast() {
+    const hasWriteError = useAppSelector((state) => state.storage.hasWriteError);
+    return hasWriteError && <Toast message={t('app.storage.writeFailed')} />;
+}

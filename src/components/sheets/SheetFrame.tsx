@@ -1,0 +1,75 @@
+import BottomSheet, {
+    BottomSheetBackdrop,
+    type BottomSheetBackdropProps,
+    type BottomSheetProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from 'styled-components/native';
+import { t } from '@/i18n';
+import { radii } from '@/theme';
+import { SHEET_ANIMATION_MS, useCurrentSheet } from './SheetProvider';
+
+const ANIMATION = { duration: SHEET_ANIMATION_MS };
+
+function Backdrop(props: BottomSheetBackdropProps) {
+    const { closeSheet } = useCurrentSheet();
+    return (
+        <BottomSheetBackdrop
+            {...props}
+            appearsOnIndex={0}
+            disappearsOnIndex={-1}
+            accessibilityLabel={t('common.dismiss')}
+            onPress={closeSheet}
+        />
+    );
+}
+
+/** The themed bottom sheet that `Sheet` and `ListSheet` fill. */
+export function SheetFrame(props: BottomSheetProps) {
+    const { colors } = useTheme();
+    const { top } = useSafeAreaInsets();
+    const { isClosing, closeSheet } = useCurrentSheet();
+    const sheetRef = useRef<BottomSheet>(null);
+
+    useEffect(() => {
+        if (isClosing) {
+            sheetRef.current?.close();
+        }
+    }, [isClosing]);
+
+    useEffect(() => {
+        if (Platform.OS !== 'android' || isClosing) {
+            return;
+        }
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            closeSheet();
+            return true;
+        });
+        return () => subscription.remove();
+    }, [isClosing, closeSheet]);
+
+    return (
+        <BottomSheet
+            ref={sheetRef}
+            // Otherwise VoiceOver treats the whole sheet as one element.
+            accessible={false}
+            animationConfigs={ANIMATION}
+            backdropComponent={Backdrop}
+            backgroundStyle={{
+                backgroundColor: colors.elevatedBackground,
+                borderTopLeftRadius: radii.ratingBar,
+                borderTopRightRadius: radii.ratingBar,
+            }}
+            handleIndicatorStyle={{ width: 36, backgroundColor: colors.strongFill }}
+            // Only the handle drags the sheet, so that wheels, lists and reordering keep their gestures.
+            enableContentPanningGesture={false}
+            enablePanDownToClose
+            keyboardBlurBehavior="restore"
+            topInset={top}
+            onClose={closeSheet}
+            {...props}
+        />
+    );
+}

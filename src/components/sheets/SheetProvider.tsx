@@ -1,0 +1,89 @@
+import {
+    createContext,
+    useCallback,
+    useContext,
+    useRef,
+    useState,
+    type PropsWithChildren,
+    type ReactElement,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Fill } from '../Layout';
+
+export const SHEET_ANIMATION_MS = 240;
+
+interface OpenedSheet {
+    id: number;
+    element: ReactElement;
+    isClosing: boolean;
+    closeSheet: () => void;
+}
+
+const OpenSheetContext = createContext<((sheet: ReactElement) => void) | null>(null);
+const CurrentSheetContext = createContext<OpenedSheet | null>(null);
+
+/** Returns a function that shows `sheet` above everything else. Its props are fixed when it opens. */
+export function useOpenSheet(): (sheet: ReactElement) => void {
+    const openSheet = useContext(OpenSheetContext);
+    if (!openSheet) {
+        throw new Error('useOpenSheet() needs a <SheetProvider> ancestor');
+    }
+    return openSheet;
+}
+
+export function useCurrentSheet(): OpenedSheet {
+    const sheet = useContext(CurrentSheetContext);
+    if (!sheet) {
+        throw new Error('A sheet must be rendered through the function that useOpenSheet() returns');
+    }
+    return sheet;
+}
+
+/** Returns a function that closes the enclosing sheet. */
+export function useCloseSheet(): () => void {
+    return useCurrentSheet().closeSheet;
+}
+
+export function useIsInSheet(): boolean {
+    return useContext(CurrentSheetContext) !== null;
+}
+
+/** Holds the stack of open bottom sheets. Screen readers reach only the top one. */
+export function SheetProvider({ children }: PropsWithChildren) {
+    const [sheets, setSheets] = useState<OpenedSheet[]>([]);
+    const lastId = useRef(0);
+
+    const openSheet = useCallback((element: ReactElement) => {
+        const id = ++lastId.current;
+        function closeSheet() {
+            Keyboard.dismiss();
+            setSheets((current) =>
+                current.map((sheet) => (sheet.id === id ? { ...sheet, isClosing: true } : sheet)),
+            );
+            setTimeout(
+                () => setSheets((current) => current.filter((sheet) => sheet.id !== id)),
+                SHEET_ANIMATION_MS,
+            );
+        }
+        Keyboard.dismiss();
+        setSheets((current) => [...current, { id, element, isClosing: false, closeSheet }]);
+    }, []);
+
+    const topSheet = sheets.filter((sheet) => !sheet.isClosing).pop();
+    return (
+        <OpenSheetContext value={openSheet}>
+            <Fill aria-hidden={topSheet !== undefined} collapsable={false}>
+                {children}
+            </Fill>
+            {sheets.map((sheet) => (
+                <View
+                    key={sheet.id}
+                    aria-hidden={sheet !== topSheet}
+                    style={[StyleSheet.absoluteFill, sheet.isClosing && { pointerEvents: 'none' }]}
+                >
+                    <CurrentSheetContext value={sheet}>{sheet.element}</CurrentSheetContext>
+                </View>
+            ))}
+        </OpenSheetContext>
+    );
+}

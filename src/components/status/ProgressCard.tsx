@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import styled from 'styled-components/native';
+import { t } from '@/i18n';
+import { MIN_TOUCH_SIZE } from '@/theme';
+import { TextButton } from '../buttons/TextButton';
+import { Card, Fill, Row } from '../Layout';
+import { Label } from '../Typography';
+import { ProgressBar } from './ProgressBar';
+
+interface ProgressCardProps {
+    title: string;
+    /** From 0 to 1. */
+    fraction: number;
+    onCancel?: () => void;
+}
+
+const Container = styled(Card)`
+    padding: 0 16px 14px;
+`;
+
+const Header = styled(Row)`
+    min-height: ${MIN_TOUCH_SIZE}px;
+    margin-right: -12px;
+`;
+
+export function ProgressCard({ title, fraction, onCancel }: ProgressCardProps) {
+    return (
+        <Container>
+            <Header>
+                <Fill>
+                    <Label>{title}</Label>
+                </Fill>
+                {onCancel && <TextButton title={t('common.cancel')} onPress={onCancel} />}
+            </Header>
+            <View
+                accessible
+                role="progressbar"
+                aria-label={title}
+                aria-valuemin={0}
+                aria-valuemax={100}
+                aria-valuenow={Math.round(fraction * 100) || 0}
+            >
+                <ProgressBar fraction={fraction} />
+            </View>
+        </Container>
+    );
+}

@@ -1,0 +1,6 @@
+// SKELETON(schedules): not implemented yet.
+export interface TimePickerProps {
+    /** `HH:mm`. */
+    time: string;
+    onChange: (time: string) => void;
+}

@@ -1,0 +1,4 @@
+// SKELETON(files): not implemented yet.
+export function FilesScreen() {
+    return null;
+}

@@ -1,0 +1,4 @@
+// SKELETON(sharing): not implemented yet.
+export function ImportShareScreen() {
+    return null;
+}

@@ -1,0 +1,6 @@
+// SKELETON(browse): not implemented yet.
+export type LibraryTabParams = { Songs: undefined; Files: undefined };
+
+export interface SmartPlaylistEditorParams {
+    smartPlaylistId?: string;
+}

@@ -1,0 +1,4 @@
+// SKELETON(lead): not implemented yet.
+export function LicensesScreen() {
+    return null;
+}

@@ -1,0 +1,4 @@
+// SKELETON(backup): not implemented yet.
+export function ImportExportRow() {
+    return null;
+}

@@ -1,0 +1,4 @@
+// SKELETON(history): not implemented yet.
+export function InsightsRow() {
+    return null;
+}

@@ -1,0 +1,4 @@
+// SKELETON(library): not implemented yet.
+export function LibraryRatingRows() {
+    return null;
+}

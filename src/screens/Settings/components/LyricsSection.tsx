@@ -1,0 +1,4 @@
+// SKELETON(lyrics): not implemented yet.
+export function LyricsSection() {
+    return null;
+}

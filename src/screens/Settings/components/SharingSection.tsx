@@ -1,0 +1,4 @@
+// SKELETON(sharing): not implemented yet.
+export function SharingSection() {
+    return null;
+}

@@ -1,0 +1,4 @@
+// SKELETON(midi): not implemented yet.
+export function SoundBankRow() {
+    return null;
+}

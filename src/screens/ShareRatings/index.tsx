@@ -1,0 +1,4 @@
+// SKELETON(sharing): not implemented yet.
+export function ShareRatingsScreen() {
+    return null;
+}

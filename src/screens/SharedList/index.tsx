@@ -1,0 +1,4 @@
+// SKELETON(sharing): not implemented yet.
+export function SharedListPage(_props: { sharedListId: string }) {
+    return null;
+}

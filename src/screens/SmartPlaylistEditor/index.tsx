@@ -1,0 +1,4 @@
+// SKELETON(browse): not implemented yet.
+export function SmartPlaylistEditorScreen() {
+    return null;
+}

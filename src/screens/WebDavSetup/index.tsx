@@ -1,0 +1,4 @@
+// SKELETON(sync): not implemented yet.
+export function WebDavSetupScreen() {
+    return null;
+}

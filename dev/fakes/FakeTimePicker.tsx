@@ -1,0 +1,4 @@
+// SKELETON(schedules): not implemented yet.
+export function FakeTimePicker() {
+    return null;
+}

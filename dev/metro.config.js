@@ -1,0 +1,13 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const tsx = require('tsx/cjs/api');
+
+const { handleDevRequest } = tsx.require('./server/handleDevRequest.ts', __filename);
+const repositoryRoot = path.join(__dirname, '..');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = ['src', 'node_modules'].map((directory) => path.join(repositoryRoot, directory));
+config.server.enhanceMiddleware = (serveBundle) => (request, response, next) =>
+    handleDevRequest(request, response, () => serveBundle(request, response, next));
+
+module.exports = config;

@@ -1,0 +1,61 @@
+import { hashText } from '@/domain/text/hashText';
+import type { AppStore } from '@/store/createStore';
+import { selectIsLibrarySettled } from '@/store/library/selectors';
+import { appLaunched } from '@/store/lifecycle/actions';
+import { COVER_URLS } from '../demo/covers';
+import { createDemoSongs, DEMO_PLAYLISTS, getDemoAudioUrl } from '../demo/demoLibrary';
+import { generateSongs } from '../demo/generateSongs';
+import { seedDemoFiles } from '../demo/seedDemoFiles';
+import { seedDemoPlaylists } from '../demo/seedDemoPlaylists';
+import { seedDemoQueue } from '../demo/seedDemoQueue';
+import { seedDemoRatings } from '../demo/seedDemoRatings';
+import { seedDemoSchedules } from '../demo/seedDemoSchedules';
+import type { FakeSong } from '../fakes/createFakeMusicLibrary';
+import type { Preview } from './createPreview';
+import { getPreviewOption } from './previewOptions';
+
+const LARGE_SONG_COUNT = 50_000;
+
+function createLargeLibrary(): FakeSong[] {
+    const coverUrls = Object.values(COVER_URLS);
+    return generateSongs(LARGE_SONG_COUNT, 1).map((song) => ({
+        ...song,
+        url: getDemoAudioUrl(song.title, song.durationMs),
+        artworkUrl: coverUrls[hashText(song.album) % (coverUrls.length + 1)],
+    }));
+}
+
+function waitForLibrary(store: AppStore): Promise<void> {
+    return new Promise((resolve) => {
+        const unsubscribe = store.subscribe(() => {
+            if (selectIsLibrarySettled(store.getState())) {
+                unsubscribe();
+                resolve();
+            }
+        });
+    });
+}
+
+/** Fills the fake library and launches the app. A scenario's first launch also adds what a user would have made. */
+export async function launchScenario(preview: Preview): Promise<void> {
+    const { store, services } = preview;
+    const scenario = getPreviewOption('scenario');
+    const isFirstLaunch = (await services.storage.getAllKeys()).length === 0;
+
+    if (scenario === 'empty') {
+        services.musicLibrary.setAccess('undetermined');
+    } else {
+        services.musicLibrary.setSongs(scenario === 'large' ? createLargeLibrary() : createDemoSongs());
+        services.musicLibrary.setPlaylists(DEMO_PLAYLISTS);
+    }
+    store.dispatch(appLaunched());
+
+    if (isFirstLaunch && scenario !== 'empty') {
+        await waitForLibrary(store);
+        seedDemoRatings(preview);
+        seedDemoQueue(preview);
+        await seedDemoFiles(preview);
+        await seedDemoPlaylists(preview);
+        await seedDemoSchedules(preview);
+    }
+}

@@ -1,0 +1,50 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+const port = process.env.PORT ?? '8099';
+
+function findChromium(): string {
+    const directories = (process.env.PATH ?? '').split(path.delimiter);
+    const executablePath =
+        process.env.CHROMIUM_PATH ??
+        ['chromium', 'chromium-browser', 'google-chrome']
+            .flatMap((name) => directories.map((directory) => path.join(directory, name)))
+            .find(existsSync);
+    if (!executablePath) {
+        throw new Error(
+            'No chromium on PATH. Install it, or set CHROMIUM_PATH to a Chromium or Chrome executable.',
+        );
+    }
+    return executablePath;
+}
+
+export default defineConfig({
+    outputDir: '../build/playwright',
+    globalSetup: './support/buildPreviewBundle.ts',
+    reporter: 'list',
+    workers: 1,
+    timeout: 180_000,
+    expect: { timeout: 30_000 },
+    use: {
+        baseURL: `http://localhost:${port}`,
+        viewport: { width: 900, height: 1000 },
+        actionTimeout: 45_000,
+        launchOptions: {
+            executablePath: findChromium(),
+            args: ['--autoplay-policy=no-user-gesture-required', '--disable-quic'],
+        },
+    },
+    projects: [
+        { name: 'flows', testDir: 'flows' },
+        { name: 'screenshots', testDir: 'screenshots' },
+    ],
+    webServer: {
+        command: 'npm run dev',
+        cwd: '..',
+        env: { PORT: port },
+        url: `http://localhost:${port}`,
+        reuseExistingServer: true,
+        timeout: 180_000,
+    },
+});

@@ -11,11 +11,11 @@ import { addMidiRenderListeners } from './midiRenders/listeners';
 import { addPlayStatsListeners } from './playStats/listeners';
 import { addPlaybackListeners } from './playback/listeners';
 import { addQueueListeners } from './queue/listeners';
-import { addQuickRateListeners } from './quickRate/listeners';
 import { addRatingLinkListeners } from './ratingLinks/listeners';
 import { addScheduleListeners } from './schedules/listeners';
 import { addSleepTimerListeners } from './sleepTimer/listeners';
 import { addStorageListeners } from './storage/listeners';
+import { addSuspendedQueueListeners } from './suspendedQueue/listeners';
 import { addSyncListeners } from './sync/listeners';
 import { addWatchListeners } from './watch/listeners';
 import type { StartListening } from './types';
@@ -40,6 +40,6 @@ export function addListeners(startListening: StartListening): void {
     addIncomingShareListeners(startListening);
     addCompanionListeners(startListening);
     addWatchListeners(startListening);
-    addQuickRateListeners(startListening);
+    addSuspendedQueueListeners(startListening);
     addBackupListeners(startListening);
 }

@@ -30,6 +30,7 @@ import { sleepTimerReducer } from './sleepTimer/slice';
 import { smartPlaylistsReducer } from './smartPlaylists/slice';
 import { soundBanksReducer } from './soundBanks/slice';
 import { storageReducer } from './storage/slice';
+import { suspendedQueueReducer } from './suspendedQueue/slice';
 import { syncReducer } from './sync/slice';
 import { syncActivityReducer } from './syncActivity/slice';
 import { tombstonesReducer } from './tombstones/slice';
@@ -48,7 +49,6 @@ const persistedReducers = {
     playlistTracks: playlistTracksReducer,
     playStats: playStatsReducer,
     queue: queueReducer,
-    quickRate: quickRateReducer,
     ratings: ratingsReducer,
     recovery: recoveryReducer,
     schedules: schedulesReducer,
@@ -57,6 +57,7 @@ const persistedReducers = {
     sharedLists: sharedListsReducer,
     smartPlaylists: smartPlaylistsReducer,
     soundBanks: soundBanksReducer,
+    suspendedQueue: suspendedQueueReducer,
     sync: syncReducer,
     tombstones: tombstonesReducer,
     unreadableFiles: unreadableFilesReducer,
@@ -73,6 +74,7 @@ const transientReducers = {
     notice: noticeReducer,
     notificationAccess: notificationAccessReducer,
     playback: playbackReducer,
+    quickRate: quickRateReducer,
     ratingLinks: ratingLinksReducer,
     ratingsImport: ratingsImportReducer,
     sleepTimer: sleepTimerReducer,

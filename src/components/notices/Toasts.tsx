@@ -2,9 +2,9 @@ import { useEffect, type PropsWithChildren } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import styled, { ThemeProvider } from 'styled-components/native';
 import { t } from '@/i18n';
+import { undoNoticedChange } from '@/store/history/thunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { noticeDismissed, selectNotice } from '@/store/notice/slice';
-import { undoRatingChange } from '@/store/ratings/tapThunks';
 import { darkTheme, floatingShadow, radii } from '@/theme';
 import { TextButton } from '../buttons/TextButton';
 import { Row } from '../Layout';
@@ -59,8 +59,8 @@ export function NoticeToast() {
     return (
         notice && (
             <Toast message={notice.message}>
-                {notice.undoEdits && (
-                    <TextButton title={t('common.undo')} onPress={() => dispatch(undoRatingChange())} />
+                {notice.undoEntryId !== undefined && (
+                    <TextButton title={t('common.undo')} onPress={() => dispatch(undoNoticedChange())} />
                 )}
             </Toast>
         )

@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 import { formatDuration } from '@/i18n/format';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectPositionMs } from '@/store/playback/slice';
-import { seekTo } from '@/store/playback/thunks';
+import { seekBy, seekTo } from '@/store/playback/thunks';
 import { Row } from '../Layout';
 import { ProgressBar } from '../status/ProgressBar';
 import { COMPACT_FONT_SCALE, TimeCaption } from '../Typography';
@@ -47,9 +47,7 @@ export function SeekBar({ durationMs }: { durationMs: number }) {
     }, [dispatch, durationMs, width]);
 
     function adjustPosition({ nativeEvent }: AccessibilityActionEvent) {
-        dispatch(
-            seekTo(positionMs + (nativeEvent.actionName === 'increment' ? ADJUST_STEP_MS : -ADJUST_STEP_MS)),
-        );
+        dispatch(seekBy(nativeEvent.actionName === 'increment' ? ADJUST_STEP_MS : -ADJUST_STEP_MS));
     }
 
     return (

@@ -56,6 +56,14 @@ export const UNSET_VERSION: FieldVersion = { updatedAt: 0, deviceId: '' };
 /** The `updatedAt` of a value from tags, the system library or an import: any real change is later. */
 export const INITIAL_UPDATED_AT = 1;
 
+/** Undoing an import and importing again each add 1 ms to an initial timestamp. No clock is this early. */
+const MAX_INITIAL_UPDATED_AT = 1000;
+
+/** Tells whether a field was never set by a real change. */
+export function isInitialVersion({ updatedAt }: Pick<FieldVersion, 'updatedAt'>): boolean {
+    return updatedAt <= MAX_INITIAL_UPDATED_AT;
+}
+
 /** Builds the record of one edit. Fields that the edit omits are unset, so merging it keeps their values. */
 export function createRating({ target, values }: RatingEdit, version: FieldVersion): Rating {
     return {

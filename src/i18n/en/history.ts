@@ -1,2 +1,45 @@
-// SKELETON(history): not implemented yet.
-export const history = {};
+export const history = {
+    title: 'Insights and history',
+    tabs: { insights: 'Insights', history: 'History' },
+    trackCount: { one: '1 track', other: '%{count} tracks' },
+    today: 'Today',
+    yesterday: 'Yesterday',
+    origin: {
+        phone: 'Phone',
+        widget: 'Widget',
+        watch: 'Watch',
+        sync: 'Sync',
+        import: 'Import',
+        restore: 'Backup',
+        tags: 'File tags',
+        library: 'Library',
+    },
+    love: { none: 'No heart', love: 'Loved', dislike: 'Disliked' },
+    transition: 'From %{previous} to %{current}',
+    revert: {
+        title: 'Revert',
+        batchMessage: 'Reverting keeps any rating that you have changed since.',
+        moreChanges: 'and %{count} more',
+        deletedFile: 'Deleted file',
+        done: {
+            zero: 'There was nothing left to revert',
+            one: 'Reverted 1 track',
+            other: 'Reverted %{count} tracks',
+        },
+    },
+    empty: { title: 'No changes yet', message: 'Every rating you set appears here, and can be reverted.' },
+    insights: {
+        loading: 'Counting your ratings',
+        percentage: '%{percentage}%',
+        ratedShare: '%{ratedCount} of %{count} tracks rated',
+        unrated: 'Unrated',
+        distribution: 'Stars',
+        bestArtists: 'Best-rated artists',
+        bestAlbums: 'Best-rated albums',
+        groupDetails: '%{ratedCount} of %{count} rated',
+        empty: {
+            title: 'No music yet',
+            message: 'Add your library or import files, and your ratings are summed up here.',
+        },
+    },
+};

@@ -8,6 +8,7 @@ export const rating = {
         one: '%{title} rated 1 star',
         other: '%{title} rated %{count} stars',
     },
+    batch: { title: 'Rate %{title}', love: 'Love', clearStars: 'Clear stars' },
     set: { love: 'Loved %{title}', dislike: 'Disliked %{title}' },
     cleared: { love: 'Removed the heart from %{title}', dislike: 'Removed the dislike from %{title}' },
 };

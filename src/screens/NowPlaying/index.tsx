@@ -1,9 +1,10 @@
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { FittedArtwork } from '@/components/artwork/GlowingArtwork';
 import { Fill } from '@/components/Layout';
 import { RatingBar } from '@/components/rating/RatingBar';
 import { Screen } from '@/components/screen/Screen';
+import { useIsCompactScreen } from '@/components/screen/useIsCompactScreen';
 import { useAppSelector } from '@/store/hooks';
 import { selectCurrentTrack } from '@/store/queue/selectors';
 import { DestinationBar } from './components/DestinationBar';
@@ -12,9 +13,6 @@ import { PlayerHeader } from './components/PlayerHeader';
 import { TrackProgress } from './components/TrackProgress';
 import { TrackTitle } from './components/TrackTitle';
 import { TransportControls } from './components/TransportControls';
-
-/** Below this screen height, the controls move closer together to leave room for the artwork. */
-const COMPACT_HEIGHT = 700;
 
 const Content = styled(Fill)`
     padding: 4px 32px 0;
@@ -27,7 +25,7 @@ const RatingArea = styled.View`
 export function NowPlayingScreen() {
     const track = useAppSelector(selectCurrentTrack);
     const { bottom } = useSafeAreaInsets();
-    const isCompact = useSafeAreaFrame().height < COMPACT_HEIGHT;
+    const isCompact = useIsCompactScreen();
 
     return (
         <Screen>

@@ -1,11 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { RatingEdit } from '@/domain/ratings/rating';
 
 /** A short message at the bottom of the screen. A new one replaces the last. */
 export interface Notice {
     message: string;
-    /** The edits that the notice's Undo button applies. */
-    undoEdits?: RatingEdit[];
+    /** The history entry that the notice's Undo button reverts. */
+    undoEntryId?: string;
 }
 
 const initialState: { current: Notice | null } = { current: null };

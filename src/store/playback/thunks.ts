@@ -60,6 +60,10 @@ export function seekTo(requestedMs: number): AppThunk {
     };
 }
 
+export function seekBy(offsetMs: number): AppThunk {
+    return (dispatch, getState) => dispatch(seekTo(selectPositionMs(getState()) + offsetMs));
+}
+
 /** Moves to the next playable track. At the end of the queue, it returns to the first track and stops. */
 export function skipToNext(options?: CueOptions): AppThunk {
     return (dispatch, getState) => {

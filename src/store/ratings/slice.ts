@@ -6,8 +6,9 @@ import type { Rating, RatingChange, RatingOrigin } from '@/domain/ratings/rating
 export const ratingsChanged = createAction<{
     changes: RatingChange[];
     origin: RatingOrigin;
-    /** Equal for the chunks of one large step, such as an import. */
+    /** The id of the history entry. It is equal for the chunks of one large step, such as an import. */
     batchId: string;
+    appliedAt: number;
 }>('ratings/ratingsChanged');
 
 /** Stores records that differ from the stored ones in `syncState` alone. */

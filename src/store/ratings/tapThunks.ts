@@ -1,14 +1,21 @@
-import type { Love, RatingTarget } from '@/domain/ratings/rating';
+import { processInChunks } from '@/domain/async/processInChunks';
+import { createId } from '@/domain/ids/createId';
+import type { Love, RatingEdit, RatingTarget, RatingValues } from '@/domain/ratings/rating';
 import { t } from '@/i18n';
 import { noticeDismissed, selectNotice, undoOffered } from '../notice/slice';
 import type { AppThunk } from '../types';
 import { selectStars, selectVisibleLove } from './selectors';
 import { editRatings } from './thunks';
 
-/** An Undo that stayed after a later tap would seem to undo that tap. */
-function withdrawUndo(): AppThunk {
+/** Applies `edit`, and offers Undo if there is an `undoMessage`. */
+function applyTap(edit: RatingEdit, undoMessage: string | null): AppThunk {
     return (dispatch, getState) => {
-        if (selectNotice(getState())?.undoEdits) {
+        const entryId = createId();
+        dispatch(editRatings([edit], 'phone', entryId));
+        if (undoMessage !== null) {
+            dispatch(undoOffered({ message: undoMessage, undoEntryId: entryId }));
+        } else if (selectNotice(getState())?.undoEntryId !== undefined) {
+            // An earlier Undo that stayed would seem to undo this tap.
             dispatch(noticeDismissed());
         }
     };
@@ -21,13 +28,9 @@ export function setStars(target: RatingTarget, stars: number): AppThunk {
         if (stars === previousStars) {
             return;
         }
-        dispatch(editRatings([{ target, values: { stars } }]));
-        if (previousStars === 0) {
-            dispatch(withdrawUndo());
-            return;
-        }
-        const message = t('rating.starsChanged', { title: target.title, count: stars });
-        dispatch(undoOffered({ message, undoEdits: [{ target, values: { stars: previousStars } }] }));
+        const undoMessage =
+            previousStars === 0 ? null : t('rating.starsChanged', { title: target.title, count: stars });
+        dispatch(applyTap({ target, values: { stars } }, undoMessage));
     };
 }
 
@@ -43,24 +46,27 @@ export function toggleStars(target: RatingTarget, tappedStars: number): AppThunk
 export function toggleLove(target: RatingTarget, tappedLove: Exclude<Love, 'none'>): AppThunk {
     return (dispatch, getState) => {
         const previousLove = selectVisibleLove(getState(), target.ratingKey);
-        const love = previousLove === tappedLove ? 'none' : tappedLove;
-        dispatch(editRatings([{ target, values: { love } }]));
-        if (previousLove === 'none') {
-            dispatch(withdrawUndo());
-            return;
-        }
-        const messageKey =
-            love === 'none' ? (`rating.cleared.${previousLove}` as const) : (`rating.set.${love}` as const);
-        const message = t(messageKey, { title: target.title });
-        dispatch(undoOffered({ message, undoEdits: [{ target, values: { love: previousLove } }] }));
+        const isClearing = previousLove === tappedLove;
+        const undoMessage =
+            previousLove === 'none'
+                ? null
+                : t(`rating.${isClearing ? 'cleared' : 'set'}.${tappedLove}`, { title: target.title });
+        dispatch(applyTap({ target, values: { love: isClearing ? 'none' : tappedLove } }, undoMessage));
     };
 }
 
-/** Applies the Undo of the current notice, as a new change. */
-export function undoRatingChange(): AppThunk {
-    return (dispatch, getState) => {
-        const undoEdits = selectNotice(getState())?.undoEdits ?? [];
-        dispatch(noticeDismissed());
-        dispatch(editRatings(undoEdits));
+/** Gives all `targets` the same `values`, as one step that the notice's Undo reverts. */
+export function rateBatch(
+    targets: readonly RatingTarget[],
+    values: Partial<RatingValues>,
+    message: string,
+): AppThunk<Promise<void>> {
+    return async (dispatch) => {
+        const entryId = createId();
+        await processInChunks(targets, (chunk) => {
+            const edits = chunk.map((target) => ({ target, values }));
+            dispatch(editRatings(edits, 'phone', entryId));
+        });
+        dispatch(undoOffered({ message, undoEntryId: entryId }));
     };
 }

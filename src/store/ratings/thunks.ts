@@ -1,10 +1,10 @@
 import { getEntry } from '@/domain/collections/shardedMap';
 import { createId } from '@/domain/ids/createId';
+import { createInitialRating } from '@/domain/ratings/createInitialRating';
 import { mergeRatings } from '@/domain/ratings/mergeRatings';
 import {
     computeEditTime,
     createRating,
-    INITIAL_UPDATED_AT,
     UNRATED,
     type Rating,
     type RatingChange,
@@ -46,7 +46,7 @@ export function applyRatings(
 
         const changes = Array.from(changesByKey.values());
         if (changes.length > 0) {
-            dispatch(ratingsChanged({ changes, origin, batchId }));
+            dispatch(ratingsChanged({ changes, origin, batchId, appliedAt: Date.now() }));
         }
         return changes;
     };
@@ -81,15 +81,14 @@ export function applyInitialRatings(
 ): AppThunk<RatingChange[]> {
     return (dispatch, getState) => {
         const state = getState();
-        const version = { updatedAt: INITIAL_UPDATED_AT, deviceId: state.settings.deviceId };
-        const ratings = edits.flatMap(({ target, values }) => {
-            const shown = selectShownRating(state, target.ratingKey);
-            const stars =
-                values.stars === UNRATED.stars || shown?.starsVersion.updatedAt ? undefined : values.stars;
-            const love =
-                values.love === UNRATED.love || shown?.loveVersion.updatedAt ? undefined : values.love;
-            return stars || love ? [createRating({ target, values: { stars, love } }, version)] : [];
-        });
+        const ratings = edits.flatMap(
+            (edit) =>
+                createInitialRating(
+                    edit,
+                    selectShownRating(state, edit.target.ratingKey),
+                    state.settings.deviceId,
+                ) ?? [],
+        );
         return dispatch(applyRatings(ratings, origin, batchId));
     };
 }

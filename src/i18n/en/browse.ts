@@ -1,2 +1,3 @@
-// SKELETON(browse): not implemented yet.
-export const browse = {};
+export const browse = {
+    tabs: { Songs: 'Songs', Albums: 'Albums', Artists: 'Artists', Playlists: 'Playlists', Files: 'Files' },
+};

@@ -1,49 +1,92 @@
-// SKELETON(browse): not implemented yet.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { FlashList } from '@shopify/flash-list';
+import Disc3 from 'lucide-react-native/icons/disc-3';
+import Folder from 'lucide-react-native/icons/folder';
+import ListMusic from 'lucide-react-native/icons/list-music';
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import Music from 'lucide-react-native/icons/music';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled, { useTheme } from 'styled-components/native';
+import { Icon } from '@/components/Icon';
+import { Fill } from '@/components/Layout';
+import { useNoticeOffset } from '@/components/notices/NoticeProvider';
 import { MiniPlayer } from '@/components/player/MiniPlayer';
-import { LargeTitleBar } from '@/components/screen/LargeTitleBar';
-import { Screen } from '@/components/screen/Screen';
-import { TrackRow } from '@/components/tracks/TrackRow';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { playTracks } from '@/store/queue/thunks';
-import { selectAllTracks } from '@/store/tracks/selectors';
+import { t } from '@/i18n';
+import { useAppSelector } from '@/store/hooks';
+import { selectCurrentTrack } from '@/store/queue/selectors';
 import { FilesScreen } from '../Files';
 import type { RootScreenProps } from '../routes';
 import type { LibraryTabParams } from './routes';
+import { MINI_PLAYER_GAP, MINI_PLAYER_INSET } from './tabListProps';
+import { SongsTab } from './Songs';
+import { TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator<LibraryTabParams>();
 
-function SongsScreen() {
-    const dispatch = useAppDispatch();
-    const tracks = useAppSelector(selectAllTracks);
-    return (
-        <Screen>
-            <LargeTitleBar title="Songs" />
-            <FlashList
-                data={tracks}
-                renderItem={({ item, index }) => (
-                    <TrackRow
-                        track={item}
-                        onPress={() =>
-                            dispatch(playTracks(tracks, { sourceName: 'Songs', startIndex: index }))
-                        }
-                    />
-                )}
-            />
-        </Screen>
-    );
-}
+const TAB_BAR_HEIGHT = 54;
+
+const TABS = [
+    { name: 'Songs', icon: Music, rootComponent: SongsTab },
+    { name: 'Albums', icon: Disc3, rootComponent: SongsTab },
+    { name: 'Artists', icon: MicVocal, rootComponent: SongsTab },
+    { name: 'Playlists', icon: ListMusic, rootComponent: SongsTab },
+    { name: 'Files', icon: Folder, rootComponent: FilesScreen },
+] as const;
+
+const MiniPlayerOverlay = styled.View`
+    position: absolute;
+    left: 0;
+    right: 0;
+`;
 
 export function LibraryScreen({ navigation }: RootScreenProps<'Library'>) {
+    const { colors } = useTheme();
+    const tabBarHeight = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
+    const hasMiniPlayer = useAppSelector((state) => selectCurrentTrack(state) !== undefined);
+    useNoticeOffset(TAB_BAR_HEIGHT + (hasMiniPlayer ? MINI_PLAYER_INSET : 0));
+
     return (
-        <Tabs.Navigator
-            backBehavior="none"
-            screenOptions={{ headerShown: false }}
-            tabBar={() => <MiniPlayer onOpen={() => navigation.popToTop()} />}
-        >
-            <Tabs.Screen name="Songs" component={SongsScreen} />
-            <Tabs.Screen name="Files" component={FilesScreen} />
-        </Tabs.Navigator>
+        <Fill>
+            <Tabs.Navigator
+                backBehavior="none"
+                screenOptions={{
+                    headerShown: false,
+                    tabBarActiveTintColor: colors.accent,
+                    tabBarInactiveTintColor: colors.secondaryText,
+                    tabBarAllowFontScaling: false,
+                    tabBarLabelPosition: 'below-icon',
+                    tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
+                    tabBarStyle: {
+                        height: tabBarHeight,
+                        backgroundColor: colors.background,
+                        borderTopWidth: 0,
+                        elevation: 0,
+                    },
+                }}
+            >
+                {TABS.map(({ name, icon, rootComponent }) => (
+                    <Tabs.Screen
+                        key={name}
+                        name={name}
+                        options={{
+                            title: t(`browse.tabs.${name}`),
+                            tabBarButtonTestID: `tab-${name}`,
+                            tabBarIcon: ({ focused }) => (
+                                <Icon
+                                    icon={icon}
+                                    size={24}
+                                    color={focused ? 'accent' : 'secondaryText'}
+                                    strokeWidth={1.6}
+                                />
+                            ),
+                        }}
+                    >
+                        {() => <TabStack rootComponent={rootComponent} />}
+                    </Tabs.Screen>
+                ))}
+            </Tabs.Navigator>
+            <MiniPlayerOverlay style={{ bottom: tabBarHeight + MINI_PLAYER_GAP }}>
+                <MiniPlayer onOpen={() => navigation.popTo('NowPlaying')} />
+            </MiniPlayerOverlay>
+        </Fill>
     );
 }

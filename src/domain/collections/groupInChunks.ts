@@ -1,0 +1,21 @@
+import { processInChunks } from '../async/processInChunks';
+import { groupItems } from './arrays';
+
+/** `groupItems` for a long list: it yields to the event loop between chunks. */
+export async function groupInChunks<Item, Key>(
+    items: readonly Item[],
+    getKey: (item: Item) => Key,
+): Promise<Map<Key, Item[]>> {
+    const groups = new Map<Key, Item[]>();
+    await processInChunks(items, (chunk) => {
+        groupItems(chunk, getKey).forEach((chunkGroup, key) => {
+            const group = groups.get(key);
+            if (group) {
+                group.push(...chunkGroup);
+            } else {
+                groups.set(key, chunkGroup);
+            }
+        });
+    });
+    return groups;
+}

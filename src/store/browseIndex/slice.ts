@@ -1,0 +1,1 @@
+export const browseIndexReducer = (state: null = null) => state;

@@ -1,7 +1,7 @@
 import { createTaskQueue } from '@/domain/async/createTaskQueue';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 import type { StoredContents } from './readStoredState';
-import { diffRows, type StoredState } from './rows';
+import { diffRows, omitEntries, type StoredState } from './rows';
 
 export const WRITE_RETRY_DELAY_MS = 3000;
 
@@ -21,7 +21,8 @@ export function createRowWriter(
     const enqueueTask = createTaskQueue();
     const unwrittenRows = new Map<string, string>();
     const unremovedKeys = new Set(contents.corruptKeys);
-    let stagedState = contents.state;
+    // An array that lost a chunk is rewritten whole, because its remaining items have moved.
+    let stagedState = omitEntries(contents.state, contents.corruptKeys);
     let latestState = contents.state;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 

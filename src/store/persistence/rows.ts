@@ -2,7 +2,8 @@ import { hasSameItems, splitIntoChunks } from '@/domain/collections/arrays';
 
 /**
  * The storage format. `state[slice][entry]` is the JSON row `slice/entry`. An array is split into the rows
- * `slice/entry/0`, `slice/entry/1` and so on, because Android reads no value above about 2 MB.
+ * `slice/entry/0`, `slice/entry/1` and so on, because Android reads no value above about 2 MB. Its last
+ * chunk is never full, which marks the end: chunks left over from a longer array are ignored.
  */
 export type StoredState = Record<string, StoredSlice>;
 type StoredSlice = Record<string, unknown>;
@@ -18,7 +19,10 @@ function splitEntry(rowKey: string, value: unknown): Map<string, unknown> {
     if (!Array.isArray(value)) {
         return new Map(value === undefined ? [] : [[rowKey, value]]);
     }
-    const chunks = value.length === 0 ? [[]] : splitIntoChunks(value, ITEMS_PER_CHUNK);
+    const chunks = splitIntoChunks(value, ITEMS_PER_CHUNK);
+    if (value.length % ITEMS_PER_CHUNK === 0) {
+        chunks.push([]);
+    }
     return new Map(chunks.map((chunk, chunkIndex) => [`${rowKey}/${chunkIndex}`, chunk]));
 }
 
@@ -54,12 +58,21 @@ export function diffRows(previous: StoredState, current: StoredState): RowChange
     return changes;
 }
 
+function parseRowKey(key: string): { sliceName: string; entryKey: string; chunkIndex: string | undefined } {
+    const [sliceName = '', encodedEntryKey = '', chunkIndex] = key.split('/');
+    return { sliceName, entryKey: decodeURIComponent(encodedEntryKey), chunkIndex };
+}
+
+function joinChunks(chunks: (unknown[] | undefined)[]): unknown[] {
+    const lastIndex = chunks.findIndex((chunk) => chunk !== undefined && chunk.length < ITEMS_PER_CHUNK);
+    return (lastIndex === -1 ? chunks : chunks.slice(0, lastIndex + 1)).flat();
+}
+
 /** Rebuilds a state from parsed rows. A missing chunk loses only its own items. */
 export function joinRows(rows: Map<string, unknown>): StoredState {
     const state: StoredState = {};
     for (const [key, value] of rows) {
-        const [sliceName = '', encodedEntryKey = '', chunkIndex] = key.split('/');
-        const entryKey = decodeURIComponent(encodedEntryKey);
+        const { sliceName, entryKey, chunkIndex } = parseRowKey(key);
         const slice = (state[sliceName] ??= {});
         if (chunkIndex === undefined) {
             slice[entryKey] = value;
@@ -71,8 +84,21 @@ export function joinRows(rows: Map<string, unknown>): StoredState {
     for (const slice of Object.values(state)) {
         for (const [entryKey, value] of Object.entries(slice)) {
             // Immer skips frozen values; otherwise it would deep-freeze every row on the first change.
-            slice[entryKey] = Object.freeze(Array.isArray(value) ? value.flat() : value);
+            slice[entryKey] = Object.freeze(Array.isArray(value) ? joinChunks(value) : value);
         }
     }
     return state;
+}
+
+/** Returns `state` without the entries that the rows `keys` belong to. */
+export function omitEntries(state: StoredState, keys: string[]): StoredState {
+    return keys
+        .map(parseRowKey)
+        .reduce(
+            (rest, { sliceName, entryKey }) => ({
+                ...rest,
+                [sliceName]: { ...rest[sliceName], [entryKey]: undefined },
+            }),
+            state,
+        );
 }

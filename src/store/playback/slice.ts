@@ -3,6 +3,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 interface PlaybackState {
     /** Whether the player holds the current track. It is loaded only when it is to play. */
     loadStatus: 'unloaded' | 'loading' | 'loaded';
+    /** Whether the player has loaded a track since launch. Android cannot set it up in the background. */
+    isPlayerSetUp: boolean;
     /** True from the moment the user asks for playback, also while the track loads. */
     isPlaying: boolean;
     positionMs: number;
@@ -15,6 +17,7 @@ interface PlaybackState {
 
 const initialState: PlaybackState = {
     loadStatus: 'unloaded',
+    isPlayerSetUp: false,
     isPlaying: false,
     positionMs: 0,
     isPlayCounted: false,
@@ -38,6 +41,7 @@ const slice = createSlice({
         },
         trackLoaded(state) {
             state.loadStatus = 'loaded';
+            state.isPlayerSetUp = true;
         },
         trackFailed(state) {
             state.failureCount += 1;

@@ -1,4 +1,5 @@
 import { addBackupListeners } from './backup/listeners';
+import { addBrowseIndexListeners } from './browseIndex/listeners';
 import { addCompanionListeners } from './companion/listeners';
 import { addFileImportListeners } from './fileImport/listeners';
 import { addIncomingShareListeners } from './incomingShare/listeners';
@@ -29,6 +30,7 @@ export function addListeners(startListening: StartListening): void {
     addQueueListeners(startListening);
     addPlayStatsListeners(startListening);
     addRatingLinkListeners(startListening);
+    addBrowseIndexListeners(startListening);
     addFileImportListeners(startListening);
     addLibraryListeners(startListening);
     addLibraryStarsListeners(startListening);

@@ -1,5 +1,6 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { browseReducer } from './browse/slice';
+import { browseIndexReducer } from './browseIndex/slice';
 import { fileImportReducer } from './fileImport/slice';
 import { historyReducer } from './history/slice';
 import { importedTracksReducer } from './importedTracks/slice';
@@ -65,6 +66,7 @@ const persistedReducers = {
 };
 
 const transientReducers = {
+    browseIndex: browseIndexReducer,
     fileImport: fileImportReducer,
     incomingShare: incomingShareReducer,
     library: libraryReducer,

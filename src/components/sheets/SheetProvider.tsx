@@ -1,7 +1,9 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import {
     createContext,
     useCallback,
     useContext,
+    useEffect,
     useRef,
     useState,
     type PropsWithChildren,
@@ -14,6 +16,8 @@ export const SHEET_ANIMATION_MS = 240;
 
 interface OpenedSheet {
     id: number;
+    /** The screen that the sheet was opened on. */
+    routeKey: string | undefined;
     element: ReactElement;
     isClosing: boolean;
     closeSheet: () => void;
@@ -52,22 +56,39 @@ export function useIsInSheet(): boolean {
 export function SheetProvider({ children }: PropsWithChildren) {
     const [sheets, setSheets] = useState<OpenedSheet[]>([]);
     const lastId = useRef(0);
+    const navigation = useContext(NavigationContainerRefContext);
 
-    const openSheet = useCallback((element: ReactElement) => {
-        const id = ++lastId.current;
-        function closeSheet() {
+    const openSheet = useCallback(
+        (element: ReactElement) => {
+            const id = ++lastId.current;
+            const routeKey = navigation?.getCurrentRoute()?.key;
+            function closeSheet() {
+                Keyboard.dismiss();
+                setSheets((current) =>
+                    current.map((sheet) => (sheet.id === id ? { ...sheet, isClosing: true } : sheet)),
+                );
+                setTimeout(
+                    () => setSheets((current) => current.filter((sheet) => sheet.id !== id)),
+                    SHEET_ANIMATION_MS,
+                );
+            }
             Keyboard.dismiss();
-            setSheets((current) =>
-                current.map((sheet) => (sheet.id === id ? { ...sheet, isClosing: true } : sheet)),
-            );
-            setTimeout(
-                () => setSheets((current) => current.filter((sheet) => sheet.id !== id)),
-                SHEET_ANIMATION_MS,
-            );
-        }
-        Keyboard.dismiss();
-        setSheets((current) => [...current, { id, element, isClosing: false, closeSheet }]);
-    }, []);
+            setSheets((current) => [...current, { id, routeKey, element, isClosing: false, closeSheet }]);
+        },
+        [navigation],
+    );
+
+    // An opened link or file changes the screen beneath the sheets.
+    useEffect(
+        () =>
+            navigation?.addListener('state', () => {
+                const routeKey = navigation.getCurrentRoute()?.key;
+                sheets
+                    .filter((sheet) => !sheet.isClosing && sheet.routeKey !== routeKey)
+                    .forEach((sheet) => sheet.closeSheet());
+            }),
+        [navigation, sheets],
+    );
 
     const topSheet = sheets.filter((sheet) => !sheet.isClosing).pop();
     return (

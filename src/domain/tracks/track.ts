@@ -45,6 +45,8 @@ export interface Track extends TrackFields {
     foldedTitle: string;
     foldedArtist: string;
     foldedAlbum: string;
+    /** The folded title, artist and album, which a search scans. */
+    searchText: string;
 }
 
 export type TrackInput = Pick<TrackFields, 'id' | 'source' | 'title' | 'durationMs' | 'addedAt'> &
@@ -65,6 +67,9 @@ export function computeFileKey(title: string, artist: string | null, durationMs:
 /** Builds a track, computing its rating, sort and search keys once. */
 export function createTrack(input: TrackInput): Track {
     const { title, artist = null, album = null, libraryPersistentId = null, durationMs } = input;
+    const foldedTitle = foldText(title);
+    const foldedArtist = foldText(artist ?? '');
+    const foldedAlbum = foldText(album ?? '');
     return {
         id: input.id,
         source: input.source,
@@ -86,18 +91,15 @@ export function createTrack(input: TrackInput): Track {
         libraryPlayStats: input.libraryPlayStats ?? NEVER_PLAYED,
         ratingKey: libraryPersistentId ?? computeFileKey(title, artist, durationMs),
         originalTitle: null,
-        foldedTitle: foldText(title),
-        foldedArtist: foldText(artist ?? ''),
-        foldedAlbum: foldText(album ?? ''),
+        foldedTitle,
+        foldedArtist,
+        foldedAlbum,
+        searchText: [foldedTitle, foldedArtist, foldedAlbum].join(' '),
     };
 }
 
 /** Changes the displayed title. The rating key and the identity that other devices see stay as imported. */
 export function renameTrack<Renamed extends Track>(track: Renamed, title: string): Renamed {
-    return {
-        ...track,
-        title,
-        foldedTitle: foldText(title),
-        originalTitle: track.originalTitle ?? track.title,
-    };
+    const { foldedTitle, searchText } = createTrack({ ...track, title });
+    return { ...track, title, foldedTitle, searchText, originalTitle: track.originalTitle ?? track.title };
 }

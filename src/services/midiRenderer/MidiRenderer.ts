@@ -6,7 +6,7 @@ export interface MidiFileInfo {
     lyrics: { timeMs: number; text: string }[];
 }
 
-export type MidiRefusal = 'notMidi' | 'invalid' | 'tooLarge' | 'tooLong';
+export type MidiRefusal = 'notMidi' | 'invalid' | 'noNotes' | 'tooLarge' | 'tooLong';
 
 export type MidiInspection = { info: MidiFileInfo } | { refusal: MidiRefusal };
 

@@ -19,7 +19,7 @@ import { playlistTracksReducer } from './playlistTracks/slice';
 import { playStatsReducer } from './playStats/slice';
 import { queueReducer } from './queue/slice';
 import { quickRateReducer } from './quickRate/slice';
-import { ratingLinksReducer } from './ratingLinks/slice';
+import { linkedLibraryTracksReducer, ratingLinksReducer } from './ratingLinks/slice';
 import { ratingsReducer } from './ratings/slice';
 import { ratingsImportReducer } from './ratingsImport/slice';
 import { recoveryReducer } from './recovery/slice';
@@ -71,6 +71,7 @@ const transientReducers = {
     incomingShare: incomingShareReducer,
     library: libraryReducer,
     lifecycle: lifecycleReducer,
+    linkedLibraryTracks: linkedLibraryTracksReducer,
     lyricsSearch: lyricsSearchReducer,
     midiRenders: midiRendersReducer,
     notice: noticeReducer,

@@ -25,6 +25,7 @@ export const settings = {
             title: 'You choose what to share',
             message: 'A share holds its label and the titles, artists and ratings you picked.',
         },
-        licenses: 'Open-source licenses',
+        licenses: 'Licenses',
+        ownLicense: 'Its own license',
     },
 };

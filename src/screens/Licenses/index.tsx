@@ -1,4 +1,49 @@
-// SKELETON(lead): not implemented yet.
+import licenses from '@/assets/licenses.json';
+import { ListRow, ListRowContent } from '@/components/form/ListRow';
+import { Section } from '@/components/form/Section';
+import { NavigationBar } from '@/components/screen/NavigationBar';
+import { Screen } from '@/components/screen/Screen';
+import { ScrollContent } from '@/components/screen/ScrollContent';
+import { ListSheet } from '@/components/sheets/ListSheet';
+import { useOpenSheet } from '@/components/sheets/SheetProvider';
+import { Caption } from '@/components/Typography';
+import { t } from '@/i18n';
+import type { License } from './license';
+
+function LicenseRow({ packageName, licenseName, text }: License) {
+    const openSheet = useOpenSheet();
+    const caption = licenseName ?? t('settings.about.ownLicense');
+
+    function showText() {
+        openSheet(
+            <ListSheet title={packageName} caption={caption}>
+                <ScrollContent>
+                    <Caption selectable $color="text">
+                        {text}
+                    </Caption>
+                </ScrollContent>
+            </ListSheet>,
+        );
+    }
+
+    return text === '' ? (
+        <ListRowContent title={packageName} caption={caption} />
+    ) : (
+        <ListRow title={packageName} caption={caption} onPress={showText} />
+    );
+}
+
 export function LicensesScreen() {
-    return null;
+    return (
+        <Screen>
+            <NavigationBar title={t('settings.about.licenses')} />
+            <ScrollContent>
+                <Section>
+                    {licenses.map((license) => (
+                        <LicenseRow key={license.packageName} {...license} />
+                    ))}
+                </Section>
+            </ScrollContent>
+        </Screen>
+    );
 }

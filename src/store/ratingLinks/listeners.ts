@@ -6,7 +6,7 @@ import { matchStateChange } from '../matchStateChange';
 import { ratingsChanged } from '../ratings/slice';
 import { selectAllTracks } from '../tracks/selectors';
 import type { RootState, StartListening } from '../types';
-import { ratingLinksDerived } from './slice';
+import { libraryTracksLinked, ratingLinksDerived } from './slice';
 
 /** Joins the chunks of a merge, or the files of an import, into one derivation. */
 const DEBOUNCE_MS = 50;
@@ -34,6 +34,7 @@ export function addRatingLinkListeners(startListening: StartListening): void {
             if (links.size > 0 || state.ratingLinks.size > 0) {
                 dispatch(ratingLinksDerived(links));
             }
+            dispatch(libraryTracksLinked(selectLibraryTracks(state)));
         },
     });
 }

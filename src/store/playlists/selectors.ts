@@ -39,14 +39,9 @@ export function selectPlaylistName(state: RootState, { kind, id }: PlaylistRefer
     return selectPlaylistSummaries(state).find((summary) => summary.kind === kind && summary.id === id)?.name;
 }
 
-/** Returns the ids that a user or library playlist stores, including those of tracks that are missing now. */
-export function selectStoredTrackIds(
-    state: RootState,
-    { kind, id }: PlaylistReference,
-): readonly string[] | undefined {
-    return kind === 'user'
-        ? state.playlists[id] && (state.playlistTracks[id] ?? NO_TRACK_IDS)
-        : selectLibraryPlaylists(state).find((playlist) => playlist.id === id)?.trackIds;
+/** Returns the ids that one of the user's playlists stores, including those of tracks that are missing now. */
+export function selectUserTrackIds(state: RootState, playlistId: string): readonly string[] {
+    return state.playlistTracks[playlistId] ?? NO_TRACK_IDS;
 }
 
 /** The tracks of each list of ids. It starts empty whenever the device's tracks change. */
@@ -63,14 +58,19 @@ function selectTracksByIds(state: RootState, trackIds: readonly string[]): Track
 }
 
 /** Returns the playlist's tracks that this device has, or `null` if the playlist does not exist. */
-export function selectPlaylistTracks(state: RootState, playlist: PlaylistReference): Track[] | null {
-    if (playlist.kind === 'shared') {
-        return selectSharedListTracks(state, playlist.id);
+export function selectPlaylistTracks(state: RootState, { kind, id }: PlaylistReference): Track[] | null {
+    switch (kind) {
+        case 'user':
+            return state.playlists[id] ? selectTracksByIds(state, selectUserTrackIds(state, id)) : null;
+        case 'library': {
+            const playlist = selectLibraryPlaylists(state).find((candidate) => candidate.id === id);
+            return playlist ? selectTracksByIds(state, playlist.trackIds) : null;
+        }
+        case 'smart': {
+            const playlist = state.smartPlaylists[id];
+            return playlist ? selectSmartPlaylistTracks(state, playlist) : null;
+        }
+        case 'shared':
+            return selectSharedListTracks(state, id);
     }
-    if (playlist.kind === 'smart') {
-        const smartPlaylist = state.smartPlaylists[playlist.id];
-        return smartPlaylist ? selectSmartPlaylistTracks(state, smartPlaylist) : null;
-    }
-    const trackIds = selectStoredTrackIds(state, playlist);
-    return trackIds ? selectTracksByIds(state, trackIds) : null;
 }

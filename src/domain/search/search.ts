@@ -1,0 +1,105 @@
+import Fuse from 'fuse.js';
+import { foldText } from '../text/foldText';
+
+export interface Searchable {
+    /** Folded text, computed once. */
+    searchText: string;
+}
+
+export interface SearchResult<Item> {
+    items: readonly Item[];
+    /** The query that found `items`, if the typed one had a typo. */
+    correctedQuery: string | null;
+}
+
+/** White space and ASCII punctuation other than the apostrophe. */
+const WORD_SEPARATORS = /[\s!-&(-/:-@[-`{-~]+/;
+
+/** Almost every word is one edit away from a shorter one. */
+const MIN_CORRECTED_LENGTH = 4;
+const MAX_LENGTH_DIFFERENCE = 2;
+const MAX_CANDIDATE_COUNT = 8;
+const FUSE_OPTIONS = { threshold: 0.4, ignoreLocation: true, includeScore: true };
+
+function splitQuery(query: string): string[] {
+    return foldText(query).split(/\s+/).filter(Boolean);
+}
+
+function filterByWord<Item extends Searchable>(items: readonly Item[], word: string): readonly Item[] {
+    return items.filter((item) => item.searchText.includes(word));
+}
+
+/** Returns the items that contain every word of `query`, in any order, ignoring case and accents. */
+export function filterByQuery<Item extends Searchable>(
+    items: readonly Item[],
+    query: string,
+): readonly Item[] {
+    // The longest word usually leaves the fewest items for the others to scan.
+    const words = splitQuery(query).sort((left, right) => right.length - left.length);
+    return words.reduce(filterByWord, items);
+}
+
+/** Lists the distinct words of `items`, which are the candidates for correcting a typo. */
+export function listWords(items: readonly Searchable[]): string[] {
+    const text = items.map((item) => item.searchText).join(' ');
+    // Regular expressions are slow on Hermes, so this one sees each word only once.
+    const distinctText = Array.from(new Set(text.split(' '))).join(' ');
+    return Array.from(new Set(distinctText.split(WORD_SEPARATORS))).filter(Boolean);
+}
+
+/** Lists the words of `vocabulary` that are closest to `word`, best first. */
+function listCorrections(word: string, vocabulary: readonly string[]): string[] {
+    if (word.length < MIN_CORRECTED_LENGTH) {
+        return [];
+    }
+    const getLengthDifference = (candidate: string) => Math.abs(candidate.length - word.length);
+    const candidates = vocabulary.filter(
+        (candidate) => getLengthDifference(candidate) <= MAX_LENGTH_DIFFERENCE,
+    );
+    return new Fuse(candidates, FUSE_OPTIONS)
+        .search(word)
+        .sort(
+            (left, right) =>
+                (left.score ?? 0) - (right.score ?? 0) ||
+                getLengthDifference(left.item) - getLengthDifference(right.item),
+        )
+        .slice(0, MAX_CANDIDATE_COUNT)
+        .map(({ item }) => item);
+}
+
+/** Replaces each word that occurs nowhere in `vocabulary`. Returns `null` if no replacement finds an item. */
+function searchWithCorrections<Item extends Searchable>(
+    items: readonly Item[],
+    query: string,
+    vocabulary: readonly string[],
+): SearchResult<Item> | null {
+    const words = splitQuery(query);
+    const unknownWords = words.filter((word) => !vocabulary.some((known) => known.includes(word)));
+    if (unknownWords.length === 0) {
+        return null;
+    }
+    let matches = words.filter((word) => !unknownWords.includes(word)).reduce(filterByWord, items);
+    for (const word of unknownWords) {
+        const correction = listCorrections(word, vocabulary).find((candidate) =>
+            matches.some((item) => item.searchText.includes(candidate)),
+        );
+        if (correction === undefined) {
+            return null;
+        }
+        matches = filterByWord(matches, correction);
+        words[words.indexOf(word)] = correction;
+    }
+    return { items: matches, correctedQuery: words.join(' ') };
+}
+
+/** Scans `items` for `query`. Only if that finds nothing, it corrects typos with the words of `vocabulary`. */
+export function searchItems<Item extends Searchable>(
+    items: readonly Item[],
+    query: string,
+    vocabulary: readonly string[],
+): SearchResult<Item> {
+    const exactResult = { items: filterByQuery(items, query), correctedQuery: null };
+    return exactResult.items.length > 0
+        ? exactResult
+        : (searchWithCorrections(items, query, vocabulary) ?? exactResult);
+}

@@ -5,7 +5,6 @@ import { addFileImportListeners } from './fileImport/listeners';
 import { addIncomingShareListeners } from './incomingShare/listeners';
 import { addLaunchListeners } from './launch/listeners';
 import { addLibraryListeners } from './library/listeners';
-import { addLibraryStarsListeners } from './libraryStars/listeners';
 import { addLifecycleListeners } from './lifecycle/listeners';
 import { addLyricsListeners } from './lyrics/listeners';
 import { addMidiRenderListeners } from './midiRenders/listeners';
@@ -33,7 +32,6 @@ export function addListeners(startListening: StartListening): void {
     addBrowseIndexListeners(startListening);
     addFileImportListeners(startListening);
     addLibraryListeners(startListening);
-    addLibraryStarsListeners(startListening);
     addSyncListeners(startListening);
     addMidiRenderListeners(startListening);
     addLyricsListeners(startListening);

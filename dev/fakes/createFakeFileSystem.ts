@@ -1,3 +1,4 @@
+import { hashBytes } from '@/domain/files/hashBytes';
 import { createReadableFile } from '@/domain/files/readableFile';
 import type { ExternalFile, FileSystem } from '@/services/fileSystem/FileSystem';
 
@@ -20,6 +21,8 @@ export interface FakeFileSystem extends FileSystem {
     addExternalFile(name: string, bytes: Uint8Array): ExternalFile;
     findExternalFile(uri: string): ExternalFile | undefined;
     setFreeByteCount(byteCount: number): void;
+    /** Makes `copyExternalFile` slow, as a large file or a cloud provider does. */
+    setCopyDelayMs(delayMs: number): void;
 }
 
 function createMemoryFileStore(): FileStore {
@@ -39,6 +42,7 @@ function getFileName(path: string): string {
 export function createFakeFileSystem(store = createMemoryFileStore()): FakeFileSystem {
     const externalFiles = new Map<string, { file: ExternalFile; bytes: Uint8Array }>();
     let freeByteCount = 64e9;
+    let copyDelayMs = 0;
 
     function getFile(path: string): StoredFile {
         const file = store.files.get(path);
@@ -88,13 +92,13 @@ export function createFakeFileSystem(store = createMemoryFileStore()): FakeFileS
             if (!bytes) {
                 throw new Error(`ENOENT: no file at uri ${uri}`);
             }
+            if (copyDelayMs > 0) {
+                await new Promise((resolve) => setTimeout(resolve, copyDelayMs));
+            }
             await writeFile(path, bytes);
         },
-        async hashFile(path) {
-            const { bytes } = getFile(path);
-            const hash = bytes.reduce((sum, byte) => Math.imul(sum ^ byte, 0x01000193), 0x811c9dc5);
-            return `${bytes.length}-${hash >>> 0}`;
-        },
+        releaseExternalFile: async () => undefined,
+        hashFile: async (path) => hashBytes(getFile(path).bytes),
         getFreeByteCount: async () => freeByteCount,
 
         listAllPaths: () => [...store.files.keys()],
@@ -106,6 +110,9 @@ export function createFakeFileSystem(store = createMemoryFileStore()): FakeFileS
         findExternalFile: (uri) => externalFiles.get(uri)?.file,
         setFreeByteCount(byteCount) {
             freeByteCount = byteCount;
+        },
+        setCopyDelayMs(delayMs) {
+            copyDelayMs = delayMs;
         },
     };
 }

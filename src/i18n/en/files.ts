@@ -1,2 +1,45 @@
-// SKELETON(files): not implemented yet.
-export const files = {};
+export const files = {
+    title: 'Files',
+    import: 'Import',
+    importFiles: 'Import files',
+    pickerFailed: "Couldn't open those files. Try again.",
+    search: { one: 'Search 1 file', other: 'Search %{count} files' },
+    empty: {
+        title: 'No files yet',
+        message: 'Import MP3, AAC, M4A, WAV, FLAC or MIDI files. Pick their .lrc files too, for lyrics.',
+    },
+    noResults: { title: 'No files found', message: 'Nothing matches “%{query}”.' },
+    format: { mp3: 'MP3', aac: 'AAC', m4a: 'M4A', wav: 'WAV', flac: 'FLAC', mid: 'MIDI' },
+    progress: 'Importing %{position} of %{count}',
+    cancelling: 'Stopping after this file…',
+    dismissSummary: 'Dismiss the import summary',
+    outcome: {
+        imported: { one: 'Imported 1 file', other: 'Imported %{count} files' },
+        attached: { one: 'Attached 1 lyrics file', other: 'Attached %{count} lyrics files' },
+        duplicate: { one: 'Skipped 1 duplicate', other: 'Skipped %{count} duplicates' },
+        refused: { one: "Couldn't import 1 file", other: "Couldn't import %{count} files" },
+        cancelled: { one: 'Cancelled 1 file', other: 'Cancelled %{count} files' },
+    },
+    refusal: {
+        unreadable: "Can't read this file",
+        audioTooLarge: 'This file is over the 2 GB limit',
+        midiTooLarge: 'This MIDI file is over the 16 MB limit',
+        midiTooLong: 'This MIDI file is over the 60-minute limit',
+        diskFull: 'Not enough storage. Free up space, then try again.',
+        copyFailed: "Couldn't copy this file. Try again.",
+        lrcTooLarge: 'This lyrics file is over the 1 MB limit',
+        lrcEncoding: "This file's text encoding isn't supported. Save it as UTF-8, then try again.",
+        lrcEmpty: 'This file has no lyrics in it',
+        lrcUnmatched: 'No imported file has this name. Import the song first, or attach this from Lyrics.',
+        lrcAmbiguous: 'Several files have this name. Play the song, then attach this from Lyrics.',
+    },
+    dismissError: 'Dismiss %{name}',
+    notImported: 'Not imported',
+    clearErrors: 'Clear all',
+    rename: { title: 'Rename file', fieldLabel: 'Name' },
+    delete: {
+        title: 'Delete “%{title}”?',
+        message: 'This removes the file, its rating and its lyrics from Starling on this device.',
+        failed: "Couldn't delete %{title}. Try again.",
+    },
+};

@@ -38,7 +38,9 @@ export interface FileSystem {
     deleteFile(path: string): Promise<void>;
     /** Copies `file` to `path` without reading it into JavaScript. A picked file can be copied only once. */
     copyExternalFile(file: ExternalFile, path: string): Promise<void>;
-    /** Resolves with a digest of the content, computed outside JavaScript. */
+    /** Deletes the copy that iOS made to hand `file` over. `copyExternalFile` does so by itself. */
+    releaseExternalFile(file: ExternalFile): Promise<void>;
+    /** Resolves with a digest of the content that can be a file name. It is computed outside JavaScript. */
     hashFile(path: string): Promise<string>;
     getFreeByteCount(): Promise<number>;
 }

@@ -1,0 +1,11 @@
+const EXTENSION = /(?<=.)\.[a-z0-9]+$/i;
+
+/** Returns `fileName` without its extension, in NFC. */
+export function getBaseName(fileName: string): string {
+    return fileName.normalize('NFC').replace(EXTENSION, '');
+}
+
+/** `extension` is in lower case and has no dot. */
+export function hasExtension(fileName: string, extension: string): boolean {
+    return fileName.toLowerCase().endsWith(`.${extension}`);
+}

@@ -1,6 +1,36 @@
-// SKELETON(files): not implemented yet.
+import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
+import NativeFileAccess from '@/specs/NativeFileAccess';
+import type { ExternalFile } from '../fileSystem/FileSystem';
 import type { DocumentPicker } from './DocumentPicker';
 
+interface FileDescription {
+    uri: string;
+    name?: string | null;
+    size?: number | null;
+}
+
+function createExternalFile({ uri, name, size = null }: FileDescription): ExternalFile {
+    return {
+        uri,
+        name: name ?? decodeURIComponent(uri).replace(/^.*\//, ''),
+        // Some providers report an unknown size as -1.
+        size: size !== null && size >= 0 ? size : null,
+    };
+}
+
 export function createDeviceDocumentPicker(): DocumentPicker {
-    throw new Error('Not implemented');
+    return {
+        async pickFiles({ allowsMultiple }) {
+            try {
+                return (await pick({ allowMultiSelection: allowsMultiple })).map(createExternalFile);
+            } catch (error) {
+                if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+                    return [];
+                }
+                throw error;
+            }
+        },
+        resolveFileUrl: async (uri) =>
+            createExternalFile({ uri, ...(await NativeFileAccess.describeFile(uri)) }),
+    };
 }

@@ -1,6 +1,112 @@
-// SKELETON(files): not implemented yet.
-import type { FileSystem } from './FileSystem';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import RNFS from 'react-native-fs';
+import type { ReadableFile } from '@/domain/files/readableFile';
+import NativeFileAccess from '@/specs/NativeFileAccess';
+import type { ExternalFile, FileEntry, FileSystem } from './FileSystem';
 
+/** 64 bits: the chance of any collision among 100,000 files is below one in a billion. */
+const DIGEST_LENGTH = 16;
+/** Bytes cross to native code as base64 text, so a large read or write is made in parts. */
+const TRANSFER_SIZE = 1024 * 1024;
+/** iOS puts a picked file into `tmp/<bundle id>-Inbox`, and one from another app into `Documents/Inbox`. */
+const INBOX_FILE_URL = /^file:.*\/(tmp\/[^/]+-Inbox|Documents\/Inbox)\/[^/]+$/;
+
+function getAbsolutePath(path: string): string {
+    return `${RNFS.DocumentDirectoryPath}/${path}`;
+}
+
+function hasFile(path: string): Promise<boolean> {
+    return RNFS.exists(getAbsolutePath(path));
+}
+
+function createParentDirectory(path: string): Promise<void> {
+    const absolutePath = getAbsolutePath(path);
+    return RNFS.mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')));
+}
+
+async function deleteIfPresent(absolutePath: string): Promise<void> {
+    if (await RNFS.exists(absolutePath)) {
+        await RNFS.unlink(absolutePath);
+    }
+}
+
+async function openFile(path: string): Promise<ReadableFile> {
+    const absolutePath = getAbsolutePath(path);
+    const { size } = await RNFS.stat(absolutePath);
+
+    // `RNFS.read` fails at the end of the file on Android, and reads all of it for a length of 0 on iOS.
+    async function readRange(position: number, length: number): Promise<Uint8Array> {
+        const bytes = new Uint8Array(Math.max(0, Math.min(length, size - position)));
+        for (let offset = 0; offset < bytes.length; offset += TRANSFER_SIZE) {
+            const partLength = Math.min(TRANSFER_SIZE, bytes.length - offset);
+            bytes.set(
+                fromBase64(await RNFS.read(absolutePath, partLength, position + offset, 'base64')),
+                offset,
+            );
+        }
+        return bytes;
+    }
+
+    return { name: path.slice(path.lastIndexOf('/') + 1), size, readRange };
+}
+
+async function listFiles(directory: string): Promise<FileEntry[]> {
+    const items = (await hasFile(directory)) ? await RNFS.readDir(getAbsolutePath(directory)) : [];
+    return items
+        .filter((item) => item.isFile())
+        .map(({ name, size, mtime }) => ({ name, size, modifiedAt: mtime?.getTime() ?? 0 }));
+}
+
+/** `writeFirstPart` decides whether `bytes` replace or follow the content of the file. */
+async function writeInParts(
+    path: string,
+    bytes: Uint8Array,
+    writeFirstPart: typeof RNFS.appendFile,
+): Promise<void> {
+    const encodePart = (offset: number) => toBase64(bytes.subarray(offset, offset + TRANSFER_SIZE));
+    await createParentDirectory(path);
+    await writeFirstPart(getAbsolutePath(path), encodePart(0), 'base64');
+    for (let offset = TRANSFER_SIZE; offset < bytes.length; offset += TRANSFER_SIZE) {
+        await RNFS.appendFile(getAbsolutePath(path), encodePart(offset), 'base64');
+    }
+}
+
+async function moveFile(fromPath: string, toPath: string): Promise<void> {
+    // Android would overwrite the file.
+    if (await hasFile(toPath)) {
+        throw new Error(`EEXIST: a file exists at toPath ${toPath}`);
+    }
+    await createParentDirectory(toPath);
+    await RNFS.moveFile(getAbsolutePath(fromPath), getAbsolutePath(toPath));
+}
+
+async function releaseExternalFile({ uri }: ExternalFile): Promise<void> {
+    if (INBOX_FILE_URL.test(uri)) {
+        await deleteIfPresent(decodeURIComponent(uri.slice('file://'.length)));
+    }
+}
+
+async function copyExternalFile(file: ExternalFile, path: string): Promise<void> {
+    await createParentDirectory(path);
+    await NativeFileAccess.copyFile(file.uri, getAbsolutePath(path));
+    await releaseExternalFile(file);
+}
+
+/** App storage is the documents directory, which the system never purges. */
 export function createDeviceFileSystem(): FileSystem {
-    throw new Error('Not implemented');
+    return {
+        getUrl: (path) => `file://${getAbsolutePath(path).split('/').map(encodeURIComponent).join('/')}`,
+        hasFile,
+        openFile,
+        listFiles,
+        writeFile: (path, bytes) => writeInParts(path, bytes, RNFS.writeFile),
+        appendFile: (path, bytes) => writeInParts(path, bytes, RNFS.appendFile),
+        moveFile,
+        deleteFile: (path) => deleteIfPresent(getAbsolutePath(path)),
+        copyExternalFile,
+        releaseExternalFile,
+        hashFile: async (path) =>
+            (await NativeFileAccess.hashFile(getAbsolutePath(path))).slice(0, DIGEST_LENGTH),
+        getFreeByteCount: async () => (await RNFS.getFSInfo()).freeSpace,
+    };
 }

@@ -7,6 +7,7 @@ export type ImportRefusal =
     | 'audioTooLarge'
     | 'midiTooLarge'
     | 'midiTooLong'
+    | 'midiEmpty'
     | 'diskFull'
     | 'copyFailed'
     | 'lrcTooLarge'

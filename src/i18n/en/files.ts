@@ -25,6 +25,7 @@ export const files = {
         audioTooLarge: 'This file is over the 2 GB limit',
         midiTooLarge: 'This MIDI file is over the 16 MB limit',
         midiTooLong: 'This MIDI file is over the 60-minute limit',
+        midiEmpty: 'This MIDI file has no notes',
         diskFull: 'Not enough storage. Free up space, then try again.',
         copyFailed: "Couldn't copy this file. Try again.",
         lrcTooLarge: 'This lyrics file is over the 1 MB limit',

@@ -1,13 +1,13 @@
-import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { toBase64 } from '@exodus/bytes/base64.js';
 import RNFS from 'react-native-fs';
-import type { ReadableFile } from '@/domain/files/readableFile';
 import NativeFileAccess from '@/specs/NativeFileAccess';
-import type { ExternalFile, FileEntry, FileSystem } from './FileSystem';
+import { TEMPORARY_DIRECTORY, type ExternalFile, type FileEntry, type FileSystem } from './FileSystem';
+import { openDeviceFile, TRANSFER_SIZE } from './openDeviceFile';
 
 /** 64 bits: the chance of any collision among 100,000 files is below one in a billion. */
 const DIGEST_LENGTH = 16;
-/** Bytes cross to native code as base64 text, so a large read or write is made in parts. */
-const TRANSFER_SIZE = 1024 * 1024;
+/** The app can rebuild their files, so they are left out of iOS device backups. */
+const CACHE_DIRECTORIES = [TEMPORARY_DIRECTORY, 'renders'];
 /** iOS puts a picked file into `tmp/<bundle id>-Inbox`, and one from another app into `Documents/Inbox`. */
 const INBOX_FILE_URL = /^file:.*\/(tmp\/[^/]+-Inbox|Documents\/Inbox)\/[^/]+$/;
 
@@ -20,34 +20,15 @@ function hasFile(path: string): Promise<boolean> {
 }
 
 function createParentDirectory(path: string): Promise<void> {
-    const absolutePath = getAbsolutePath(path);
-    return RNFS.mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')));
+    const directory = path.split('/').slice(0, -1).join('/');
+    const options = { NSURLIsExcludedFromBackupKey: CACHE_DIRECTORIES.includes(directory) };
+    return RNFS.mkdir(getAbsolutePath(directory), options);
 }
 
 async function deleteIfPresent(absolutePath: string): Promise<void> {
     if (await RNFS.exists(absolutePath)) {
         await RNFS.unlink(absolutePath);
     }
-}
-
-async function openFile(path: string): Promise<ReadableFile> {
-    const absolutePath = getAbsolutePath(path);
-    const { size } = await RNFS.stat(absolutePath);
-
-    // `RNFS.read` fails at the end of the file on Android, and reads all of it for a length of 0 on iOS.
-    async function readRange(position: number, length: number): Promise<Uint8Array> {
-        const bytes = new Uint8Array(Math.max(0, Math.min(length, size - position)));
-        for (let offset = 0; offset < bytes.length; offset += TRANSFER_SIZE) {
-            const partLength = Math.min(TRANSFER_SIZE, bytes.length - offset);
-            bytes.set(
-                fromBase64(await RNFS.read(absolutePath, partLength, position + offset, 'base64')),
-                offset,
-            );
-        }
-        return bytes;
-    }
-
-    return { name: path.slice(path.lastIndexOf('/') + 1), size, readRange };
 }
 
 async function listFiles(directory: string): Promise<FileEntry[]> {
@@ -97,7 +78,7 @@ export function createDeviceFileSystem(): FileSystem {
     return {
         getUrl: (path) => `file://${getAbsolutePath(path).split('/').map(encodeURIComponent).join('/')}`,
         hasFile,
-        openFile,
+        openFile: (path) => openDeviceFile(getAbsolutePath(path)),
         listFiles,
         writeFile: (path, bytes) => writeInParts(path, bytes, RNFS.writeFile),
         appendFile: (path, bytes) => writeInParts(path, bytes, RNFS.appendFile),

@@ -20,7 +20,12 @@ interface TrackFile extends FileOrigin {
 
 type FileMetadata = Pick<AudioMetadata, 'format' | 'title' | 'durationMs'> & Partial<AudioMetadata>;
 
-const MIDI_REFUSALS = { invalid: 'unreadable', tooLarge: 'midiTooLarge', tooLong: 'midiTooLong' } as const;
+const MIDI_REFUSALS = {
+    invalid: 'unreadable',
+    noNotes: 'midiEmpty',
+    tooLarge: 'midiTooLarge',
+    tooLong: 'midiTooLong',
+} as const;
 
 async function readFileMetadata(
     { fileSystem, midiRenderer, logger }: Services,

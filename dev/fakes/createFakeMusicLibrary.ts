@@ -1,77 +1,65 @@
-// SKELETON(library): keep `setSongs`, `setPlaylists`, `setAccess` and `FakeSong`.
-import { LIBRARY_ID_PREFIX } from '@/domain/tracks/track';
-import type { LibraryAccess, MusicLibrary } from '@/services/musicLibrary/MusicLibrary';
+import { createEmitter } from '@/domain/async/createEmitter';
+import { createMusicLibrary } from '@/services/musicLibrary/createMusicLibrary';
+import type { LibraryAccess, LibraryPermission } from '@/services/musicLibrary/MusicLibrary';
 import type { FakeContext } from './FakeContext';
+import {
+    createFakeNativeLibrary,
+    createPlatformSong,
+    type FakeLibraryState,
+} from './musicLibrary/createFakeNativeLibrary';
+import type { FakePlaylist, FakeSong } from './musicLibrary/fakeSongs';
 
-export interface FakeSong {
-    title: string;
-    artist?: string | null;
-    album?: string | null;
-    albumArtist?: string;
-    genre?: string;
-    year?: number;
-    discNumber?: number;
-    trackNumber?: number;
-    durationMs?: number;
-    addedAt?: number;
-    playCount?: number;
-    lastPlayedAt?: number;
-    persistentId?: string;
-    catalogId?: string;
-    /** `null` makes it a streaming-catalog track. */
-    url?: string | null;
-    artworkUrl?: string;
-    stars?: number;
-    lyrics?: string;
-}
+export type { FakePlaylist, FakeSong };
 
-export interface FakePlaylist {
-    name: string;
-    songIndexes: number[];
-}
-
-export function createFakeMusicLibrary(_context: FakeContext) {
-    let songs: FakeSong[] = [];
-    let playlists: FakePlaylist[] = [];
-    let access: LibraryAccess = 'granted';
-    const getPersistentId = (index: number) =>
-        songs[index]?.persistentId ?? `A${index.toString(16).padStart(15, '0')}`;
-    const musicLibrary: MusicLibrary = {
-        getAccess: async () => access,
-        requestAccess: async () => (access = access === 'undetermined' ? 'granted' : access),
+function createFakePermission(state: FakeLibraryState): LibraryPermission {
+    return {
+        getAccess: async () => state.access,
+        async requestAccess() {
+            if (state.access === 'undetermined') {
+                state.access = state.modes.promptAnswer;
+            }
+            return state.access;
+        },
         openSettings: async () => undefined,
-        getArtworkUrl: async (artworkId) => artworkId,
-        readPlaylists: async () =>
-            playlists.map(({ name, songIndexes }) => ({
-                id: name,
-                name,
-                trackIds: songIndexes.map((index) => LIBRARY_ID_PREFIX + getPersistentId(index)),
-            })),
-        readTracks: async () =>
-            songs.map((song, index) => ({
-                artist: 'Test Artist',
-                durationMs: 180_000,
-                addedAt: 0,
-                ...song,
-                id: LIBRARY_ID_PREFIX + getPersistentId(index),
-                source: 'library',
-                format: 'm4a',
-                libraryPersistentId: getPersistentId(index),
-                artworkId: song.artworkUrl,
-                libraryPlayStats: { playCount: song.playCount ?? 0, lastPlayedAt: song.lastPlayedAt ?? null },
-                fileUri: song.url === undefined ? `ipod-library://item/item.m4a?id=${index}` : song.url,
-            })),
     };
+}
+
+/** The real music library service on a fake native module. Changing its content notifies a running app. */
+export function createFakeMusicLibrary({ platform }: Pick<FakeContext, 'platform'>) {
+    const changes = createEmitter();
+    const state: FakeLibraryState = {
+        platform,
+        access: 'granted',
+        songs: [],
+        playlists: [],
+        firstMediaId: 1,
+        modes: { promptAnswer: 'granted', scans: 'normal', writes: 'stored', hasSubscription: true },
+    };
+    const musicLibrary = createMusicLibrary(createFakeNativeLibrary(state, changes), {
+        permission: createFakePermission(state),
+        hasRatings: platform === 'ios',
+        canPlayCatalog: async () => platform === 'ios' && state.modes.hasSubscription,
+        readFileLyrics: async (url) =>
+            state.songs.find((song, index) => createPlatformSong(state, song, index).url === url)?.lyrics ??
+            null,
+    });
+
+    function changeContent(content: Partial<FakeLibraryState>): void {
+        Object.assign(state, content);
+        changes.emit();
+    }
+
     return {
         ...musicLibrary,
-        setSongs(newSongs: FakeSong[]) {
-            songs = newSongs;
-        },
-        setPlaylists(newPlaylists: FakePlaylist[]) {
-            playlists = newPlaylists;
-        },
-        setAccess(newAccess: LibraryAccess) {
-            access = newAccess;
+        modes: state.modes,
+        getSongs: () => state.songs,
+        setSongs: (songs: FakeSong[]) => changeContent({ songs }),
+        /** Android's library has no playlists, and ignores these. */
+        setPlaylists: (playlists: FakePlaylist[]) => changeContent({ playlists }),
+        /** Gives every song a new media id, as Android does when it rebuilds its index. */
+        reassignMediaIds: () => changeContent({ firstMediaId: state.firstMediaId + state.songs.length }),
+        setAccess(access: LibraryAccess) {
+            state.access = access;
         },
     };
 }

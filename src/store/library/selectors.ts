@@ -1,4 +1,3 @@
-// SKELETON(library): keep these signatures.
 import type { Track } from '@/domain/tracks/track';
 import type { RootState } from '../types';
 
@@ -16,5 +15,5 @@ export function selectLibraryTrack(state: RootState, trackId: string): Track | u
 }
 
 export function selectCanPlayCatalogTrack(state: RootState, track: Track): boolean {
-    return track.catalogId !== null && state.lifecycle.isOnline;
+    return track.catalogId !== null && state.library.canPlayCatalog && state.lifecycle.isOnline;
 }

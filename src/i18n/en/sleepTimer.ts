@@ -1,2 +1,8 @@
-// SKELETON(schedules): not implemented yet.
-export const sleepTimer = {};
+export const sleepTimer = {
+    title: 'Sleep timer',
+    hint: 'Choose when the music pauses.',
+    timeLeft: 'Pauses in %{duration}',
+    minutes: '%{count} minutes',
+    endOfTrack: 'End of track',
+    turnOff: 'Turn off timer',
+};

@@ -1,0 +1,48 @@
+import type { PlaylistSummary } from '@/domain/playlists/playlistReference';
+import {
+    createPlaylistTarget,
+    isLibraryTarget,
+    isSameTarget,
+    type ScheduleTarget,
+} from '@/domain/schedules/scheduleTarget';
+import type { Track } from '@/domain/tracks/track';
+import { selectIsLibrarySettled, selectLibraryStatus, selectLibraryTracks } from '../library/selectors';
+import { selectPlaylistSummaries, selectPlaylistTracks } from '../playlists/selectors';
+import { selectTrack } from '../tracks/selectors';
+import type { RootState } from '../types';
+
+export type TargetStatus = 'available' | 'missing' | 'libraryLoading' | 'libraryUnavailable';
+
+function selectTargetPlaylist(state: RootState, target: ScheduleTarget): PlaylistSummary | undefined {
+    return selectPlaylistSummaries(state).find((playlist) =>
+        isSameTarget(createPlaylistTarget(playlist), target),
+    );
+}
+
+/** Returns the target's current name, or `undefined` if the target is not found. */
+export function selectTargetName(state: RootState, target: ScheduleTarget): string | undefined {
+    return target.targetType === 'track'
+        ? selectTrack(state, target.targetId)?.title
+        : selectTargetPlaylist(state, target)?.name;
+}
+
+export function selectTargetTracks(state: RootState, target: ScheduleTarget): Track[] {
+    if (target.targetType === 'track') {
+        const track = selectTrack(state, target.targetId);
+        return track ? [track] : [];
+    }
+    const playlist = selectTargetPlaylist(state, target);
+    return (playlist && selectPlaylistTracks(state, playlist)) ?? [];
+}
+
+export function selectTargetStatus(state: RootState, target: ScheduleTarget): TargetStatus {
+    if (selectTargetName(state, target) !== undefined) {
+        return 'available';
+    }
+    // An empty scan proves no deletion: an unmounted card or an unfinished restore gives the same result.
+    const isLibraryComplete = selectLibraryStatus(state) === 'ready' && selectLibraryTracks(state).length > 0;
+    if (!isLibraryTarget(target) || isLibraryComplete) {
+        return 'missing';
+    }
+    return selectIsLibrarySettled(state) ? 'libraryUnavailable' : 'libraryLoading';
+}

@@ -1,4 +1,3 @@
-// SKELETON(schedules): not implemented yet.
 export interface TimePickerProps {
     /** `HH:mm`. */
     time: string;

@@ -12,6 +12,7 @@ import { seedDemoRatings } from '../demo/seedDemoRatings';
 import { seedDemoSchedules } from '../demo/seedDemoSchedules';
 import type { FakeSong } from '../fakes/createFakeMusicLibrary';
 import type { Preview } from './createPreview';
+import { prepareNotifications } from './previewNotifications';
 import { getPreviewOption } from './previewOptions';
 
 const LARGE_SONG_COUNT = 50_000;
@@ -48,6 +49,7 @@ export async function launchScenario(preview: Preview): Promise<void> {
         services.musicLibrary.setSongs(scenario === 'large' ? createLargeLibrary() : createDemoSongs());
         services.musicLibrary.setPlaylists(DEMO_PLAYLISTS);
     }
+    prepareNotifications(preview);
     store.dispatch(appLaunched());
 
     if (isFirstLaunch && scenario !== 'empty') {

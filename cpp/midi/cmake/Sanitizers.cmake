@@ -1,0 +1,15 @@
+include(CheckCXXSourceRuns)
+
+set(sanitizer_flag -fsanitize=address,undefined,float-cast-overflow)
+set(CMAKE_REQUIRED_FLAGS ${sanitizer_flag})
+check_cxx_source_runs("int main() {}" HAS_SANITIZERS)
+unset(CMAKE_REQUIRED_FLAGS)
+
+target_compile_options(starling_midi PRIVATE -O1)
+target_compile_definitions(starling_midi PUBLIC _GLIBCXX_ASSERTIONS)
+if(HAS_SANITIZERS)
+    target_compile_options(starling_midi PUBLIC -g1 ${sanitizer_flag} -fno-sanitize-recover=all)
+    target_link_options(starling_midi PUBLIC ${sanitizer_flag})
+else()
+    message(WARNING "${CMAKE_CXX_COMPILER} has no working sanitizer runtime; building without sanitizers")
+endif()

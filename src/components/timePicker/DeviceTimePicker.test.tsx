@@ -7,6 +7,17 @@ import { lightTheme } from '@/theme';
 import { DeviceTimePicker } from './DeviceTimePicker';
 import { formatTime } from './formatTime';
 
+// On Android, the library requires its native modules when it is imported.
+jest.mock('@react-native-community/datetimepicker', () => {
+    Object.assign(jest.requireActual('react-native').NativeModules, {
+        RNCDatePicker: {},
+        RNCTimePicker: {},
+        RNCMaterialDatePicker: {},
+        RNCMaterialTimePicker: {},
+    });
+    return jest.requireActual('@react-native-community/datetimepicker');
+});
+
 /** Shows the picker at 18:30, and returns the options that the system's wheel or dialog received. */
 function openPicker(onChange = jest.fn()) {
     render(

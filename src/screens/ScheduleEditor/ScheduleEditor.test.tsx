@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, pressElement, typeText } from '@dev/testing/interactions';
-import { advanceTime, createTestPhone, renderApp } from '@dev/testing/renderApp';
-import { prepareScheduleDevice } from '@dev/testing/schedules';
+import { advanceTime, createTestPhone, renderApp, runEvent } from '@dev/testing/renderApp';
+import { prepareScheduleDevice, saveTestPlaylist } from '@dev/testing/schedules';
 import { selectSchedules } from '@/store/schedules/slice';
 
 async function renderNewSchedule() {
     const phone = prepareScheduleDevice(createTestPhone());
     phone.services.notifications.state.permission = 'undetermined';
     const store = await renderApp(phone);
+    await runEvent(() => saveTestPlaylist(store));
     await pressButton('Settings');
     await pressButton('Schedules');
     await pressButton('New schedule');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '@dev/testing/interactions';
 import { advanceTime, createTestPhone, renderApp, runEvent } from '@dev/testing/renderApp';
-import { prepareScheduleDevice, saveTestSchedule } from '@dev/testing/schedules';
+import { prepareScheduleDevice, saveTestPlaylist, saveTestSchedule } from '@dev/testing/schedules';
 import type { ScheduleDefinition } from '@/domain/schedules/schedule';
 
 const MISSING_TARGET = { targetType: 'playlist', targetId: 'deleted', targetName: 'Dinner' } as const;
@@ -11,6 +11,7 @@ async function renderSchedule(
     phone = prepareScheduleDevice(createTestPhone()),
 ) {
     const store = await renderApp(phone);
+    await runEvent(() => saveTestPlaylist(store));
     await runEvent(() => saveTestSchedule(store, fields));
     await pressButton('Settings');
     await pressButton('Schedules');

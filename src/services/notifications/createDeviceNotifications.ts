@@ -9,7 +9,15 @@ import type { NotificationEventHandler, Notifications } from './Notifications';
 /** Equals `TASK_NAME` in TimeZoneReceiver.kt. */
 const TIME_ZONE_TASK_NAME = 'StarlingTimeZoneChanged';
 
+/** On iOS, notifee emits each event one second late, including the tap that launched the app. */
+const IOS_LAUNCH_EVENT_DELAY_MS = 1200;
+
+function waitUntil(epochMs: number): Promise<void> {
+    return new Promise((resolve) => setTimeout(resolve, Math.max(0, epochMs - Date.now())));
+}
+
 export function createDeviceNotifications(): Notifications {
+    const createdAt = Date.now();
     let eventHandler: NotificationEventHandler | undefined;
     let pressedOccurrence: Occurrence | null = null;
 
@@ -21,6 +29,15 @@ export function createDeviceNotifications(): Notifications {
             pressedOccurrence = occurrence;
             await eventHandler?.({ type: 'pressed', occurrence });
         }
+    }
+
+    /** Under the iOS scene life cycle, and at times on Android, only the press event reports the tap. */
+    async function getLaunchOccurrence(): Promise<Occurrence | null> {
+        if (Platform.OS === 'ios') {
+            await waitUntil(createdAt + IOS_LAUNCH_EVENT_DELAY_MS);
+        }
+        const initialNotification = await notifee.getInitialNotification();
+        return pressedOccurrence ?? parseNotificationId(initialNotification?.notification.id);
     }
 
     notifee.onForegroundEvent(forwardEvent);
@@ -40,11 +57,7 @@ export function createDeviceNotifications(): Notifications {
         listTriggers,
         createTrigger,
         cancelTrigger,
-        async getLaunchOccurrence() {
-            const initialNotification = await notifee.getInitialNotification();
-            // On some cold starts notifee reports the tap only as a press event.
-            return parseNotificationId(initialNotification?.notification.id) ?? pressedOccurrence;
-        },
+        getLaunchOccurrence,
         setEventHandler(handler) {
             eventHandler = handler;
         },

@@ -98,17 +98,26 @@ test("the time-zone receiver's headless task reaches the event handler", async (
 });
 
 describe('the launch occurrence', () => {
+    beforeEach(() => jest.useFakeTimers());
+
     test('comes from the initial notification', async () => {
         nativeModule.getInitialNotification.mockResolvedValueOnce({ notification: NOTIFICATION });
 
-        expect(await createDeviceNotifications().getLaunchOccurrence()).toEqual(OCCURRENCE);
+        const launchOccurrence = createDeviceNotifications().getLaunchOccurrence();
+        await jest.runAllTimersAsync();
+
+        expect(await launchOccurrence).toEqual(OCCURRENCE);
     });
 
-    test('comes from a press event when there is no initial notification', async () => {
-        const notifications = createDeviceNotifications();
+    test('comes from the press event, which is a second late on iOS', async () => {
+        const launchOccurrence = createDeviceNotifications().getLaunchOccurrence();
 
+        if (!isAndroid) {
+            await jest.advanceTimersByTimeAsync(1000);
+        }
         emitNativeEvent(EventType.PRESS);
+        await jest.runAllTimersAsync();
 
-        expect(await notifications.getLaunchOccurrence()).toEqual(OCCURRENCE);
+        expect(await launchOccurrence).toEqual(OCCURRENCE);
     });
 });

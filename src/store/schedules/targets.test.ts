@@ -6,6 +6,7 @@ import type { SmartPlaylist } from '@/domain/smartPlaylists/smartPlaylist';
 import { TEMPLATES } from '@/domain/smartPlaylists/templates';
 import type { AppStore } from '../createStore';
 import { importedTrackDeleted, importedTracksStored } from '../importedTracks/slice';
+import { selectLibraryPlaylists } from '../library/selectors';
 import { selectNotice } from '../notice/slice';
 import { smartPlaylistDeleted, smartPlaylistStored } from '../smartPlaylists/slice';
 import { selectSchedule } from './slice';
@@ -28,6 +29,19 @@ async function launchWithSmartSchedule() {
     const app = await launchWithSchedule();
     app.store.dispatch(smartPlaylistStored(TOP_RATED));
     saveTestSchedule(app.store, createPlaylistTarget({ kind: 'smart', ...TOP_RATED }));
+    return app;
+}
+
+async function launchWithLibrarySchedule() {
+    const app = await launchWithSchedule();
+    app.musicLibrary.setPlaylists([{ name: 'Commute', songIndexes: [0] }]);
+    const store = await app.device.launchApp();
+    const [target] = selectLibraryPlaylists(store.getState()).map((playlist) =>
+        createPlaylistTarget({ kind: 'library', ...playlist }),
+    );
+    saveTestSchedule(store, target);
+    await advanceMinutes(1);
+    app.device.killApp();
     return app;
 }
 
@@ -54,7 +68,7 @@ test('deleting its file disables a schedule', async () => {
 });
 
 test('a scan that no longer finds its playlist disables a schedule', async () => {
-    const { device, musicLibrary } = await launchWithSchedule();
+    const { device, musicLibrary } = await launchWithLibrarySchedule();
     musicLibrary.setPlaylists([]);
 
     const store = await device.launchApp();
@@ -71,8 +85,7 @@ test.each<[string, (musicLibrary: FakeServices['musicLibrary']) => void]>([
     ['is denied', (library) => library.setAccess('denied')],
     ['is empty', (library) => [library.setPlaylists([]), library.setSongs([])]],
 ])('a library that %s is not a missing target', async (_description, impairLibrary) => {
-    const { device, musicLibrary } = await launchWithSchedule();
-    device.killApp();
+    const { device, musicLibrary } = await launchWithLibrarySchedule();
     impairLibrary(musicLibrary);
 
     const store = await device.launchApp();

@@ -1,5 +1,5 @@
 import { createEmitter } from '@/domain/async/createEmitter';
-import type { Player, PlayerEvent, PlayerItem } from '@/services/player/Player';
+import type { FeedbackControls, Player, PlayerEvent, PlayerItem } from '@/services/player/Player';
 
 const TICK_MS = 500;
 
@@ -12,6 +12,7 @@ export interface FakePlayerState {
 
 export interface FakePlayer extends Player {
     state: FakePlayerState;
+    feedbackControls: FeedbackControls;
     /** Items with these titles fail shortly after they begin, as a corrupt file does. */
     unplayableTitles: Set<string>;
     /** Pauses as the system does for a phone call. */
@@ -23,6 +24,7 @@ export interface FakePlayer extends Player {
 export function createFakePlayer(): FakePlayer {
     const { emit, subscribe } = createEmitter<PlayerEvent>();
     const state: FakePlayerState = { currentItem: null, upcomingItems: [], positionMs: 0, isPlaying: false };
+    const feedbackControls: FeedbackControls = { love: 'none', canDislike: false };
     const unplayableTitles = new Set<string>();
     let timer: ReturnType<typeof setInterval> | undefined;
 
@@ -76,9 +78,13 @@ export function createFakePlayer(): FakePlayer {
             Object.assign(state, { currentItem: null, upcomingItems: [], positionMs: 0 });
             setPlaying(false);
         },
+        async setFeedbackControls(controls) {
+            Object.assign(feedbackControls, controls);
+        },
         subscribe,
 
         state,
+        feedbackControls,
         unplayableTitles,
         interrupt() {
             setPlaying(false);

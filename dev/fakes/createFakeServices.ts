@@ -41,7 +41,7 @@ export function createFakeServices(options: FakeServiceOptions) {
     return {
         appLifecycle,
         cloud: createFakeCloud(context),
-        companion: createFakeCompanion(context),
+        companion: createFakeCompanion(),
         documentPicker: createFakeDocumentPicker(context, options.pickFiles),
         fileSystem,
         logger: createFakeLogger(options.logOutput),

@@ -18,6 +18,7 @@ import { SyncScreen } from './Sync';
 import { WebDavSetupScreen } from './WebDavSetup';
 import { useOpenedFileNavigation } from './Files/useOpenedFileNavigation';
 import { useIncomingShareNavigation } from './ImportShare/useIncomingShareNavigation';
+import { useWidgetLinkNavigation } from './NowPlaying/useWidgetLinkNavigation';
 import type { RootStackParams } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -28,6 +29,7 @@ const FROM_BOTTOM = { animation: 'slide_from_bottom', animationDuration: 280 } a
 export function RootNavigator() {
     useOpenedFileNavigation();
     useIncomingShareNavigation();
+    useWidgetLinkNavigation();
 
     return (
         <Stack.Navigator screenOptions={{ headerShown: false }}>

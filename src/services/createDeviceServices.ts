@@ -21,7 +21,7 @@ export function createDeviceServices(): Services {
     return {
         appLifecycle: createDeviceAppLifecycle(),
         cloud: createDeviceCloud(),
-        companion: createDeviceCompanion(fileSystem),
+        companion: createDeviceCompanion(),
         documentPicker: createDeviceDocumentPicker(),
         fileSystem,
         logger: console,

@@ -1,7 +1,16 @@
-// SKELETON(companions): not implemented yet.
-import type { FileSystem } from '../fileSystem/FileSystem';
+import NativeCompanion from '@/specs/NativeCompanion';
 import type { Companion } from './Companion';
 
-export function createDeviceCompanion(_fileSystem: FileSystem): Companion {
-    throw new Error('Not implemented');
+export function createDeviceCompanion(): Companion {
+    return {
+        publishSnapshot: (snapshot, artworkUrl) =>
+            NativeCompanion.publishSnapshot(JSON.stringify(snapshot), artworkUrl),
+        readEvents: () => NativeCompanion.readEvents(),
+        deleteEvents: (eventIds) => NativeCompanion.deleteEvents(eventIds),
+        subscribeToEvents(listener) {
+            const subscription = NativeCompanion.onEventQueued(listener);
+            NativeCompanion.startEvents();
+            return () => subscription.remove();
+        },
+    };
 }

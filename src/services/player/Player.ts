@@ -1,4 +1,5 @@
 import type { Subscribe } from '@/domain/async/createEmitter';
+import type { Love } from '@/domain/ratings/rating';
 
 /** Identifies one entry of the store's queue. */
 export interface QueueEntry {
@@ -20,6 +21,12 @@ export interface PlayerItem extends QueueEntry {
 /** A control of the lock screen, a headset or a car. */
 export type RemoteCommand = 'play' | 'pause' | 'next' | 'previous';
 
+/** The state of the system's like and dislike controls, where the platform has them. */
+export interface FeedbackControls {
+    love: Love;
+    canDislike: boolean;
+}
+
 export type PlayerEvent =
     /** An item ended, and the first upcoming item began. */
     | { type: 'advanced'; entry: QueueEntry }
@@ -30,7 +37,10 @@ export type PlayerEvent =
     /** Also reports interruptions: a call, another app, or unplugged headphones. */
     | { type: 'playingChanged'; isPlaying: boolean }
     | { type: 'remoteCommand'; command: RemoteCommand }
-    | { type: 'remoteSeek'; positionMs: number };
+    | { type: 'remoteSeek'; positionMs: number }
+    /** The like or the dislike control was pressed. Both toggle. */
+    | { type: 'remoteLove'; love: Exclude<Love, 'none'> }
+    | { type: 'remoteStars'; stars: number };
 
 /** Plays audio. It holds the current item and the next few; the store owns the whole queue. */
 export interface Player {
@@ -43,5 +53,6 @@ export interface Player {
     seekTo(positionMs: number): Promise<void>;
     /** Stops and removes all items. */
     reset(): Promise<void>;
+    setFeedbackControls(controls: FeedbackControls): Promise<void>;
     subscribe: Subscribe<PlayerEvent>;
 }

@@ -1,9 +1,10 @@
+import { Platform } from 'react-native';
 import TrackPlayer, { Event, type Track } from 'react-native-track-player';
 import { createEmitter } from '@/domain/async/createEmitter';
 import { createTaskQueue } from '@/domain/async/createTaskQueue';
 import { forwardRemoteControls } from './forwardRemoteControls';
 import type { Player, PlayerEvent, PlayerItem, QueueEntry } from './Player';
-import { setUpTrackPlayer } from './setUpTrackPlayer';
+import { setUpTrackPlayer, updateFeedbackControls } from './setUpTrackPlayer';
 
 /** track-player returns a track's custom fields in its events. */
 interface NativeTrack extends Track, QueueEntry {
@@ -26,6 +27,8 @@ export function createDevicePlayer(): Player {
     let isSetUp = false;
     let lastSequenceNumber = 0;
     let activeSequenceNumber = 0;
+    let isPausedByCommand = false;
+    let ignoresErrors = false;
 
     function createNativeTrack(item: PlayerItem): NativeTrack {
         if (item.url === null) {
@@ -44,6 +47,24 @@ export function createDevicePlayer(): Player {
         };
     }
 
+    /** The native queue is never empty in between: that would end the audio session in the background. */
+    async function appendAndSkip(track: NativeTrack, positionMs: number): Promise<void> {
+        const trackCount = (await TrackPlayer.getQueue()).length;
+        // Android's `add` retries a failed current track, whose second error would be blamed on `track`.
+        ignoresErrors = Platform.OS === 'android' && trackCount > 0;
+        try {
+            await TrackPlayer.add([track]);
+            await TrackPlayer.skip(trackCount, positionMs / 1000);
+        } finally {
+            ignoresErrors = false;
+        }
+    }
+
+    function setPlaying(isPlaying: boolean): Promise<void> {
+        isPausedByCommand = !isPlaying;
+        return isPlaying ? TrackPlayer.play() : TrackPlayer.pause();
+    }
+
     async function startItem(item: PlayerItem, positionMs: number): Promise<void> {
         // Android refuses setup in the background, so it waits for the first playback.
         if (!isSetUp) {
@@ -52,11 +73,8 @@ export function createDevicePlayer(): Player {
         }
         const track = createNativeTrack(item);
         activeSequenceNumber = track.sequenceNumber;
-        // The native queue is never empty in between: that would end the audio session in the background.
-        const trackCount = (await TrackPlayer.getQueue()).length;
-        await TrackPlayer.add([track]);
-        await TrackPlayer.skip(trackCount, positionMs / 1000);
-        await TrackPlayer.play();
+        await appendAndSkip(track, positionMs);
+        await setPlaying(true);
         await removeInactiveTracks();
     }
 
@@ -80,22 +98,35 @@ export function createDevicePlayer(): Player {
         }
     });
     TrackPlayer.addEventListener(Event.PlaybackQueueEnded, () => emit({ type: 'ended' }));
-    TrackPlayer.addEventListener(Event.PlaybackError, ({ message }) => emit({ type: 'failed', message }));
-    TrackPlayer.addEventListener(Event.PlaybackProgressUpdated, ({ position }) =>
-        emit({ type: 'progress', positionMs: Math.round(position * 1000) }),
-    );
-    TrackPlayer.addEventListener(Event.PlaybackPlayWhenReadyChanged, ({ playWhenReady }) =>
-        emit({ type: 'playingChanged', isPlaying: playWhenReady }),
-    );
+    TrackPlayer.addEventListener(Event.PlaybackError, ({ message }) => {
+        if (!ignoresErrors) {
+            emit({ type: 'failed', message });
+        }
+    });
+    TrackPlayer.addEventListener(Event.PlaybackProgressUpdated, ({ position }) => {
+        // iOS reports 0 while a track loads, before the seek that it has deferred.
+        if (position > 0) {
+            emit({ type: 'progress', positionMs: Math.round(position * 1000) });
+        }
+    });
+    TrackPlayer.addEventListener(Event.PlaybackPlayWhenReadyChanged, ({ playWhenReady }) => {
+        // iOS resumes at the end of an interruption, even if the user had paused before it.
+        if (playWhenReady && isPausedByCommand) {
+            TrackPlayer.pause();
+        } else {
+            emit({ type: 'playingChanged', isPlaying: playWhenReady });
+        }
+    });
     forwardRemoteControls(emit);
 
     return {
         startItem: (item, positionMs) => enqueueTask(() => startItem(item, positionMs)),
         setUpcomingItems: (items) => runCommand(() => setUpcomingItems(items)),
-        play: () => runCommand(() => TrackPlayer.play()),
-        pause: () => runCommand(() => TrackPlayer.pause()),
+        play: () => runCommand(() => setPlaying(true)),
+        pause: () => runCommand(() => setPlaying(false)),
         seekTo: (positionMs) => runCommand(() => TrackPlayer.seekTo(positionMs / 1000)),
         reset: () => runCommand(() => TrackPlayer.reset()),
+        setFeedbackControls: (controls) => runCommand(() => updateFeedbackControls(controls)),
         subscribe,
     };
 }

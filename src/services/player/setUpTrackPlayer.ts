@@ -1,21 +1,53 @@
-import TrackPlayer, { AppKilledPlaybackBehavior, Capability, IOSCategory } from 'react-native-track-player';
+import { Platform } from 'react-native';
+import TrackPlayer, {
+    AppKilledPlaybackBehavior,
+    Capability,
+    IOSCategory,
+    RatingType,
+    type UpdateOptions,
+} from 'react-native-track-player';
+import { t } from '@/i18n';
+import type { FeedbackControls } from './Player';
 
 const PROGRESS_INTERVAL_SECONDS = 0.25;
 
-export async function setUpTrackPlayer(): Promise<void> {
+/** Each platform defines only its own constants, and Android fails on an undefined one. */
+function listRatingCapabilities(canDislike: boolean): Capability[] {
+    if (Platform.OS === 'android') {
+        return [Capability.SetRating];
+    }
+    return canDislike ? [Capability.Like, Capability.Dislike] : [Capability.Like];
+}
+
+/** `updateOptions` resets every option that it is not given, so each call passes all of them. */
+function createOptions({ love, canDislike }: FeedbackControls): UpdateOptions {
     const transportCapabilities = [
         Capability.Play,
         Capability.Pause,
         Capability.SkipToPrevious,
         Capability.SkipToNext,
     ];
-    await TrackPlayer.setupPlayer({ autoHandleInterruptions: true, iosCategory: IOSCategory.Playback });
-    await TrackPlayer.updateOptions({
-        capabilities: [...transportCapabilities, Capability.SeekTo],
+    return {
+        capabilities: [...transportCapabilities, Capability.SeekTo, ...listRatingCapabilities(canDislike)],
         compactCapabilities: transportCapabilities,
+        likeOptions: { isActive: love === 'love', title: t('watch.remoteControls.love') },
+        dislikeOptions: { isActive: love === 'dislike', title: t('watch.remoteControls.dislike') },
+        ratingType: RatingType.FiveStars,
         progressUpdateEventInterval: PROGRESS_INTERVAL_SECONDS,
         android: { appKilledPlaybackBehavior: AppKilledPlaybackBehavior.PausePlayback },
-    });
+    };
+}
+
+export async function setUpTrackPlayer(): Promise<void> {
+    await TrackPlayer.setupPlayer({ autoHandleInterruptions: true, iosCategory: IOSCategory.Playback });
+    await TrackPlayer.updateOptions(createOptions({ love: 'none', canDislike: false }));
+}
+
+export async function updateFeedbackControls(controls: FeedbackControls): Promise<void> {
+    // Android has no such controls, and would rebuild its notification.
+    if (Platform.OS === 'ios') {
+        await TrackPlayer.updateOptions(createOptions(controls));
+    }
 }
 
 /**

@@ -1,2 +1,25 @@
-// SKELETON(companions): not implemented yet.
-export const watchFilesReducer = (state: Record<string, never> = {}) => state;
+import { createSlice } from '@reduxjs/toolkit';
+import { watchStatusReported } from '../watch/slice';
+
+const initialState: { trackIds: string[] } = { trackIds: [] };
+
+/** The imported files that the watch has acknowledged. */
+const slice = createSlice({
+    name: 'watchFiles',
+    initialState,
+    reducers: {},
+    extraReducers: (builder) =>
+        builder.addCase(watchStatusReported, (state, { payload: { storedTrackIds } }) => {
+            // The status is reported at every launch, and a new array would be written to storage.
+            if (JSON.stringify(storedTrackIds) !== JSON.stringify(state.trackIds)) {
+                state.trackIds = storedTrackIds;
+            }
+        }),
+    selectors: {
+        selectWatchTrackIds: (state) => state.trackIds,
+        selectIsOnWatch: (state, trackId: string) => state.trackIds.includes(trackId),
+    },
+});
+
+export const watchFilesReducer = slice.reducer;
+export const { selectWatchTrackIds, selectIsOnWatch } = slice.selectors;

@@ -1,0 +1,44 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+const APP_DIRECTORY = path.join(__dirname, '../android/app');
+const PACKAGE_NAME = 'app.starling.player.companion.core';
+const SOURCE_DIRECTORY = path.join(APP_DIRECTORY, 'src/main/java', ...PACKAGE_NAME.split('.'));
+const TEST_DIRECTORY = path.join(APP_DIRECTORY, 'src/test/java', ...PACKAGE_NAME.split('.'));
+
+/** The default is where Debian's libgoogle-gson-java and junit4 packages install these. */
+const JAR_DIRECTORY = process.env.STARLING_JAR_DIRECTORY ?? '/usr/share/java';
+const JAR_PATHS = ['gson.jar', 'junit4.jar', 'hamcrest.jar'].map((name) => path.join(JAR_DIRECTORY, name));
+
+const TEST_CLASS_NAMES = readdirSync(TEST_DIRECTORY)
+    .filter((name) => name.endsWith('Test.kt'))
+    .map((name) => path.basename(name, '.kt'));
+
+let outputDirectory: string;
+
+function runKotlinTool(command: 'kotlinc' | 'kotlin', commandArguments: string[]): string {
+    const classPath = [outputDirectory, ...JAR_PATHS].join(path.delimiter);
+    const { status, error, stdout, stderr } = spawnSync(command, ['-cp', classPath, ...commandArguments], {
+        cwd: APP_DIRECTORY,
+        encoding: 'utf8',
+    });
+    if (status !== 0) {
+        throw new Error(`${command} failed: ${error?.message ?? stdout + stderr}`);
+    }
+    return stdout;
+}
+
+beforeAll(() => {
+    outputDirectory = mkdtempSync(path.join(tmpdir(), 'starling-kotlin-'));
+    runKotlinTool('kotlinc', ['-d', outputDirectory, SOURCE_DIRECTORY, TEST_DIRECTORY]);
+});
+
+afterAll(() => rmSync(outputDirectory, { recursive: true }));
+
+test.each(TEST_CLASS_NAMES)("the widget's Kotlin passes %s", (className) => {
+    const output = runKotlinTool('kotlin', ['org.junit.runner.JUnitCore', `${PACKAGE_NAME}.${className}`]);
+
+    expect(output).toMatch(/^OK \([1-9]\d* tests?\)$/m);
+});

@@ -1,4 +1,5 @@
 import { createEmitter } from '@/domain/async/createEmitter';
+import { parseLrc } from '@/domain/lyrics/parseLrc';
 import { createMusicLibrary } from '@/services/musicLibrary/createMusicLibrary';
 import type { LibraryAccess, LibraryPermission } from '@/services/musicLibrary/MusicLibrary';
 import type { FakeContext } from './FakeContext';
@@ -39,9 +40,12 @@ export function createFakeMusicLibrary({ platform }: Pick<FakeContext, 'platform
         permission: createFakePermission(state),
         hasRatings: platform === 'ios',
         canPlayCatalog: async () => platform === 'ios' && state.modes.hasSubscription,
-        readFileLyrics: async (url) =>
-            state.songs.find((song, index) => createPlatformSong(state, song, index).url === url)?.lyrics ??
-            null,
+        async readFileLyrics(url) {
+            const lyrics = state.songs.find(
+                (song, index) => createPlatformSong(state, song, index).url === url,
+            )?.lyrics;
+            return lyrics ? parseLrc(lyrics) : null;
+        },
     });
 
     function changeContent(content: Partial<FakeLibraryState>): void {

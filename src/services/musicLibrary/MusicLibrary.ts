@@ -1,4 +1,5 @@
 import type { Subscribe } from '@/domain/async/createEmitter';
+import type { ParsedLyrics } from '@/domain/lyrics/lyrics';
 import type { Track, TrackFields } from '@/domain/tracks/track';
 
 export type LibraryAccess = 'undetermined' | 'granted' | 'denied';
@@ -30,8 +31,8 @@ export interface MusicLibrary extends LibraryPermission {
     readPlaylists(): Promise<LibraryPlaylist[]>;
     /** Resolves with the URL of an image that is about `pixelSize` wide. */
     getArtworkUrl(artworkId: string, pixelSize: number): Promise<string | null>;
-    /** Resolves with the embedded lyrics of a library track, as LRC or plain text. */
-    readLyrics(track: Track): Promise<string | null>;
+    /** Resolves with the embedded lyrics of a library track. */
+    readLyrics(track: Track): Promise<ParsedLyrics | null>;
     /** Rejects unless the library reports `stars` afterwards. */
     writeStars(persistentId: string, stars: number): Promise<void>;
     /** Tells whether the user's subscription plays streaming-catalog tracks. */

@@ -1,3 +1,5 @@
+import type { ParsedLyrics } from '@/domain/lyrics/lyrics';
+import { parseLrc } from '@/domain/lyrics/parseLrc';
 import { LIBRARY_ID_PREFIX, type Track } from '@/domain/tracks/track';
 import type { NativePlaylist, Spec as NativeMusicLibrary } from '@/specs/NativeMusicLibrary';
 import { createSongConverter } from './createSongConverter';
@@ -9,7 +11,7 @@ const PAGE_SIZE = 1000;
 export interface MusicLibraryOptions extends Pick<MusicLibrary, 'hasRatings' | 'canPlayCatalog'> {
     permission: LibraryPermission;
     /** Reads lyrics from the tags of the file at `url`, for a library that does not store them. */
-    readFileLyrics(url: string): Promise<string | null>;
+    readFileLyrics(url: string): Promise<ParsedLyrics | null>;
 }
 
 function convertPlaylist({ persistentId, name, songPersistentIds }: NativePlaylist): LibraryPlaylist {
@@ -35,9 +37,10 @@ export function createMusicLibrary(
         }
     };
 
-    async function readLyrics({ libraryPersistentId, source, fileUri }: Track): Promise<string | null> {
+    async function readLyrics({ libraryPersistentId, source, fileUri }: Track): Promise<ParsedLyrics | null> {
         if (libraryPersistentId !== null) {
-            return (await nativeLibrary.readLyrics(libraryPersistentId)) || null;
+            const text = await nativeLibrary.readLyrics(libraryPersistentId);
+            return text?.trim() ? parseLrc(text) : null;
         }
         return source === 'library' && fileUri !== null ? readFileLyrics(fileUri) : null;
     }

@@ -1,4 +1,49 @@
-// SKELETON(files): not implemented yet.
+import { createTrack } from '@/domain/tracks/track';
+import { withTemporaryPath } from '@/services/fileSystem/temporaryFiles';
+import type { AppStore } from '@/store/createStore';
+import { filesQueued, importSummaryDismissed, selectIsImporting } from '@/store/fileImport/slice';
+import { getAudioPath, getImportedTrackId } from '@/store/fileImport/storedFiles';
+import { importedTracksStored } from '@/store/importedTracks/slice';
 import type { Preview } from '../preview/createPreview';
+import { DEMO_FILES } from './demoFiles';
+import { createDemoMidi, DEMO_MIDI_INFO } from './demoMidi';
 
-export async function seedDemoFiles(_preview: Preview): Promise<void> {}
+function waitForImportEnd(store: AppStore): Promise<void> {
+    return new Promise((resolve) => {
+        const unsubscribe = store.subscribe(() => {
+            if (!selectIsImporting(store.getState())) {
+                unsubscribe();
+                resolve();
+            }
+        });
+    });
+}
+
+/** Bypasses the import, because inspecting a MIDI file would make the preview wait for the C++ build. */
+function storeDemoMidi({ store, services: { fileSystem } }: Preview, addedAt: number): Promise<void> {
+    return withTemporaryPath(fileSystem, async (path) => {
+        await fileSystem.writeFile(path, createDemoMidi());
+        const contentHash = await fileSystem.hashFile(path);
+        const id = getImportedTrackId(contentHash);
+        const fileUri = getAudioPath(contentHash, 'mid');
+        await fileSystem.moveFile(path, fileUri);
+        const track = createTrack({ ...DEMO_MIDI_INFO, id, fileUri, source: 'midi', format: 'mid', addedAt });
+        store.dispatch(importedTracksStored([track]));
+    });
+}
+
+/** Runs the files in dev/public/demo-files through the real import, and adds one MIDI file. */
+export async function seedDemoFiles(preview: Preview): Promise<void> {
+    const { store, services } = preview;
+    const startedAt = Date.now();
+    const files = await Promise.all(
+        DEMO_FILES.map(async ({ name }) => {
+            const response = await fetch(`/demo-files/${name}`);
+            return services.fileSystem.addExternalFile(name, new Uint8Array(await response.arrayBuffer()));
+        }),
+    );
+    store.dispatch(filesQueued(files));
+    await waitForImportEnd(store);
+    store.dispatch(importSummaryDismissed());
+    await storeDemoMidi(preview, startedAt);
+}

@@ -2,6 +2,8 @@ import { hashBytes } from '@/domain/files/hashBytes';
 import { createReadableFile } from '@/domain/files/readableFile';
 import type { ExternalFile, FileSystem } from '@/services/fileSystem/FileSystem';
 
+export const DEFAULT_FREE_BYTE_COUNT = 64e9;
+
 export interface StoredFile {
     bytes: Uint8Array;
     modifiedAt: number;
@@ -41,7 +43,7 @@ function getFileName(path: string): string {
 
 export function createFakeFileSystem(store = createMemoryFileStore()): FakeFileSystem {
     const externalFiles = new Map<string, { file: ExternalFile; bytes: Uint8Array }>();
-    let freeByteCount = 64e9;
+    let freeByteCount = DEFAULT_FREE_BYTE_COUNT;
     let copyDelayMs = 0;
 
     function getFile(path: string): StoredFile {

@@ -4,7 +4,7 @@ import type { ImportedTrack } from '@/domain/files/importedTrack';
 import { ImportRefusedError } from '@/domain/files/importRefusal';
 import { createTrack } from '@/domain/tracks/track';
 import type { Services } from '@/services/Services';
-import { AUDIO_DIRECTORY, getImportedTrackId, storeArtwork, type FileOrigin } from './storedFiles';
+import { getAudioPath, getImportedTrackId, storeArtwork, type FileOrigin } from './storedFiles';
 
 export interface NewTrack {
     track: ImportedTrack & { fileUri: string };
@@ -58,6 +58,6 @@ export async function createTrackFromFile(services: Services, file: TrackFile): 
         artworkId: artwork ? await storeArtwork(services.fileSystem, artwork) : null,
         addedAt: file.addedAt,
     });
-    const fileUri = `${AUDIO_DIRECTORY}/${file.contentHash}.${fields.format}`;
+    const fileUri = getAudioPath(file.contentHash, fields.format);
     return { track: { ...track, fileUri, fileName: file.fileName }, tagStars: stars };
 }

@@ -4,6 +4,7 @@ import { hashBytes } from '@/domain/files/hashBytes';
 import { readAllBytes } from '@/domain/files/readableFile';
 import { decodeText } from '@/domain/text/decodeText';
 import { encodeText } from '@/domain/text/encodeText';
+import type { TrackFormat } from '@/domain/tracks/track';
 import type { FileSystem } from '@/services/fileSystem/FileSystem';
 import { writeFileAtomically } from '@/services/fileSystem/temporaryFiles';
 
@@ -31,6 +32,10 @@ export interface FileOrigin {
 /** The same bytes give the same id on every installation, so playlists and lyrics in a backup still apply. */
 export function getImportedTrackId(contentHash: string): string {
     return `file:${contentHash}`;
+}
+
+export function getAudioPath(contentHash: string, format: TrackFormat): string {
+    return `${AUDIO_DIRECTORY}/${contentHash}.${format}`;
 }
 
 function getOriginPath(contentHash: string): string {

@@ -1,0 +1,60 @@
+import { useEffect, useRef } from 'react';
+import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useTheme } from 'styled-components/native';
+import type { SheetAction } from '@/components/sheets/ActionSheet';
+import { useOpenSheet } from '@/components/sheets/SheetProvider';
+import { TrackRow } from '@/components/tracks/TrackRow';
+import type { Track } from '@/domain/tracks/track';
+import { t } from '@/i18n';
+import { formatDuration, joinDetails } from '@/i18n/format';
+import { TrackActionsSheet } from '@/screens/sheets/TrackActionsSheet';
+import { useFileActions, type FileAction } from '../useFileActions';
+import { useWatchAction } from '../watch/useWatchAction';
+import { SwipeButtons } from './SwipeButtons';
+
+interface FileRowProps {
+    track: Track;
+    onPress: () => void;
+    onSwipeStart: (row: SwipeableMethods | null) => void;
+}
+
+function createSheetAction({ name, title, icon, onPress }: FileAction): SheetAction {
+    return { title, icon, onPress, color: name === 'delete' ? 'danger' : undefined };
+}
+
+export function FileRow({ track, onPress, onSwipeStart }: FileRowProps) {
+    const { colors } = useTheme();
+    const openSheet = useOpenSheet();
+    const swipeable = useRef<SwipeableMethods>(null);
+    const watchAction = useWatchAction(track);
+    const actions = useFileActions(track, watchAction);
+    const formatName = track.format && t(`files.format.${track.format}`);
+
+    // The list recycles rows, and the next track must not inherit an open one.
+    useEffect(() => swipeable.current?.reset(), [track.id]);
+
+    return (
+        <ReanimatedSwipeable
+            ref={swipeable}
+            overshootRight={false}
+            rightThreshold={40}
+            childrenContainerStyle={{ backgroundColor: colors.background }}
+            onSwipeableOpenStartDrag={() => onSwipeStart(swipeable.current)}
+            renderRightActions={(_progress, _translation, { close }) => (
+                <SwipeButtons actions={actions} closeRow={close} />
+            )}
+        >
+            <TrackRow
+                track={track}
+                caption={joinDetails(formatName, formatDuration(track.durationMs), watchAction?.status)}
+                screenReaderActions={actions}
+                onPress={onPress}
+                onLongPress={() =>
+                    openSheet(
+                        <TrackActionsSheet track={track} extraActions={actions.map(createSheetAction)} />,
+                    )
+                }
+            />
+        </ReanimatedSwipeable>
+    );
+}

@@ -1,6 +1,8 @@
-// SKELETON(lyrics): not implemented yet.
+import { createLrclibProvider } from './createLrclibProvider';
 import type { LyricsProvider } from './LyricsProvider';
 
+const LRCLIB_BASE_URL = 'https://lrclib.net';
+
 export function createDeviceLyricsProvider(): LyricsProvider {
-    throw new Error('Not implemented');
+    return createLrclibProvider({ baseUrl: LRCLIB_BASE_URL });
 }

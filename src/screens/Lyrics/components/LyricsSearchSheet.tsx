@@ -1,0 +1,92 @@
+import { useEffect, useState } from 'react';
+import styled from 'styled-components/native';
+import { Button } from '@/components/buttons/Button';
+import { TextField } from '@/components/form/TextField';
+import { Fill, Row } from '@/components/Layout';
+import { ListSheet } from '@/components/sheets/ListSheet';
+import { useCloseSheet } from '@/components/sheets/SheetProvider';
+import { LoadingState } from '@/components/status/LoadingState';
+import type { Track } from '@/domain/tracks/track';
+import { t } from '@/i18n';
+import { createSearchText, type OnlineLyrics } from '@/services/lyricsProvider/LyricsProvider';
+import { useAppDispatch } from '@/store/hooks';
+import type { SearchFailure } from '@/store/lyricsSearch/slice';
+import { cacheOnlineLyrics, searchOnlineLyrics } from '@/store/lyricsSearch/thunks';
+import { PAGE_MARGIN } from '@/theme';
+import { LyricsMessage } from './LyricsMessage';
+import { LyricsResults } from './LyricsResults';
+
+interface Search {
+    text: string;
+    /** Absent while the request runs. */
+    outcome?: OnlineLyrics[] | SearchFailure;
+}
+
+const MAX_SEARCH_LENGTH = 300;
+
+const Form = styled(Row)`
+    align-items: flex-end;
+    padding: 4px ${PAGE_MARGIN}px 8px;
+`;
+
+const SubmitButton = styled(Button)`
+    min-height: 48px;
+`;
+
+/** Searches for `initialText` at once. A new search discards the answer to the one before it. */
+function useLyricsSearch(initialText: string) {
+    const dispatch = useAppDispatch();
+    const [search, setSearch] = useState<Search>({ text: initialText });
+
+    useEffect(() => {
+        if (search.outcome === undefined) {
+            dispatch(searchOnlineLyrics(search.text)).then((outcome) =>
+                setSearch((current) => (current === search ? { ...search, outcome } : current)),
+            );
+        }
+    }, [dispatch, search]);
+
+    return { outcome: search.outcome, startSearch: (text: string) => setSearch({ text }) };
+}
+
+/** Lets the user edit the query, and choose the lyrics of `track` from its results. */
+export function LyricsSearchSheet({ track }: { track: Track }) {
+    const dispatch = useAppDispatch();
+    const closeSheet = useCloseSheet();
+    const [text, setText] = useState(createSearchText(track));
+    const { outcome, startSearch } = useLyricsSearch(text);
+    const canSubmit = text.trim() !== '';
+    const submitSearch = () => canSubmit && startSearch(text.trim());
+
+    function chooseResult(result: OnlineLyrics) {
+        closeSheet();
+        dispatch(cacheOnlineLyrics(track.id, result));
+    }
+
+    return (
+        <ListSheet title={t('lyrics.search.title')} caption={track.title}>
+            <Form $gap={8}>
+                <Fill>
+                    <TextField
+                        label={t('lyrics.search.field')}
+                        value={text}
+                        onChangeText={setText}
+                        onSubmitEditing={submitSearch}
+                        maxLength={MAX_SEARCH_LENGTH}
+                        autoCorrect={false}
+                        enterKeyHint="search"
+                    />
+                </Fill>
+                <SubmitButton
+                    variant="primary"
+                    title={t('lyrics.search.submit')}
+                    disabled={!canSubmit}
+                    onPress={submitSearch}
+                />
+            </Form>
+            {outcome === undefined && <LoadingState message={t('lyrics.searching')} />}
+            {typeof outcome === 'string' && <LyricsMessage state={outcome} />}
+            {Array.isArray(outcome) && <LyricsResults results={outcome} onChoose={chooseResult} />}
+        </ListSheet>
+    );
+}

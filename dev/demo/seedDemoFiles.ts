@@ -1,23 +1,12 @@
 import { createTrack } from '@/domain/tracks/track';
 import { withTemporaryPath } from '@/services/fileSystem/temporaryFiles';
-import type { AppStore } from '@/store/createStore';
 import { filesQueued, importSummaryDismissed, selectIsImporting } from '@/store/fileImport/slice';
 import { getAudioPath, getImportedTrackId } from '@/store/fileImport/storedFiles';
 import { importedTracksStored } from '@/store/importedTracks/slice';
 import type { Preview } from '../preview/createPreview';
+import { waitForStoreState } from '../preview/waitForStoreState';
 import { DEMO_FILES } from './demoFiles';
 import { createDemoMidi, DEMO_MIDI_INFO } from './demoMidi';
-
-function waitForImportEnd(store: AppStore): Promise<void> {
-    return new Promise((resolve) => {
-        const unsubscribe = store.subscribe(() => {
-            if (!selectIsImporting(store.getState())) {
-                unsubscribe();
-                resolve();
-            }
-        });
-    });
-}
 
 /** Bypasses the import, because inspecting a MIDI file would make the preview wait for the C++ build. */
 function storeDemoMidi({ store, services: { fileSystem } }: Preview, addedAt: number): Promise<void> {
@@ -43,7 +32,7 @@ export async function seedDemoFiles(preview: Preview): Promise<void> {
         }),
     );
     store.dispatch(filesQueued(files));
-    await waitForImportEnd(store);
+    await waitForStoreState(store, (state) => !selectIsImporting(state));
     store.dispatch(importSummaryDismissed());
     await storeDemoMidi(preview, startedAt);
 }

@@ -27,6 +27,10 @@ test('a decimal comma is a fraction separator', () => {
     expect(parseLrc('[00:01,50]Line').lines).toEqual([{ timeMs: 1500, text: 'Line' }]);
 });
 
+test('no-break spaces become ordinary ones', () => {
+    expect(parseLrc('Copper\u00a0wire').lines).toEqual([{ timeMs: null, text: 'Copper wire' }]);
+});
+
 test('a timestamp inside a line is text', () => {
     expect(parseLrc('[00:01]Meet at [10:30]').lines).toEqual([{ timeMs: 1000, text: 'Meet at [10:30]' }]);
 });

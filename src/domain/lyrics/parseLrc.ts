@@ -1,6 +1,8 @@
 import type { LyricLine, ParsedLyrics } from './lyrics';
 
 const LINE_BREAK = /\r\n|\r|\n/;
+/** Lyrics copied from a web page have these, which would keep a long line from wrapping between words. */
+const NO_BREAK_SPACE = /\u00a0/g;
 const LEADING_TIMESTAMP = /\s*\[(\d{1,4}):(\d{1,2})(?:[.:,](\d{1,6}))?\]/gy;
 const WORD_TIMESTAMP = /<\d{1,4}:\d{1,2}(?:[.:,]\d{1,6})?>/g;
 const METADATA_TAG = /^\[(ti|ar|al|au|lr|by|length|offset|re|tool|ve|id|la)\s*:(.*)\]$/i;
@@ -61,7 +63,10 @@ function createPlainLines(sourceLines: readonly SourceLine[]): LyricLine[] {
 
 /** Parses LRC or plain text. It never throws: a malformed line is kept as untimed text. */
 export function parseLrc(text: string): ParsedLyrics {
-    const lines = text.split(LINE_BREAK).map((line) => line.trim());
+    const lines = text
+        .replace(NO_BREAK_SPACE, ' ')
+        .split(LINE_BREAK)
+        .map((line) => line.trim());
     const sourceLines = lines.filter((line) => !METADATA_TAG.test(line)).map(parseLine);
     const synced = sourceLines.some(({ timesMs }) => timesMs.length > 0);
     return {

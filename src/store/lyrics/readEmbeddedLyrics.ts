@@ -1,6 +1,5 @@
 import { readAudioLyrics } from '@/domain/audio/readAudioMetadata';
 import type { ParsedLyrics } from '@/domain/lyrics/lyrics';
-import { parseLrc } from '@/domain/lyrics/parseLrc';
 import { isLibraryTrackId, type Track } from '@/domain/tracks/track';
 import { withTemporaryPath } from '@/services/fileSystem/temporaryFiles';
 import type { Services } from '@/services/Services';
@@ -21,8 +20,7 @@ async function readLibraryLyrics(services: Services, track: Track): Promise<Pars
             return readKaraokeLyrics(services, path);
         });
     }
-    const lyrics = parseLrc((await musicLibrary.readLyrics(track)) ?? '');
-    return lyrics.lines.length > 0 ? lyrics : null;
+    return musicLibrary.readLyrics(track);
 }
 
 /** Reads the lyrics in the tags of a file or library track, or the karaoke text of a MIDI file. */

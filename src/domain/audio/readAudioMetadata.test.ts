@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import fc from 'fast-check';
+import { createRandom } from '@dev/demo/createRandom';
 import { readFixture, readJsonFixture } from '@dev/testing/fixtures';
 import { createReadableFile } from '../files/readableFile';
 import type { ParsedLyrics } from '../lyrics/lyrics';
@@ -71,4 +72,14 @@ test('a truncated file is rejected or has a positive duration', async () => {
         }),
         { seed: 1 },
     );
+});
+
+test('random bytes with an .mp3 name are rejected, although some look like frame headers', async () => {
+    const byteValues = Array.from({ length: 256 }, (_, index) => index);
+    for (let seed = 1; seed <= 20; seed++) {
+        const random = createRandom(seed);
+        const bytes = Uint8Array.from({ length: 20_000 }, () => random.pickItem(byteValues));
+
+        await expect(readAudioMetadata(createReadableFile('noise.mp3', bytes))).rejects.toThrow();
+    }
 });

@@ -1,14 +1,9 @@
-import {
-    getArtist,
-    parseFromTokenizer,
-    selectCover,
-    type IAudioMetadata,
-    type IFormat,
-} from 'music-metadata';
+import { getArtist, parseFromTokenizer, selectCover, type IAudioMetadata } from 'music-metadata';
 import { getBaseName } from '../files/fileNames';
 import type { ReadableFile } from '../files/readableFile';
 import type { ParsedLyrics } from '../lyrics/lyrics';
 import type { TrackFields, TrackFormat } from '../tracks/track';
+import { detectFormat } from './detectFormat';
 import { listNativeTags } from './nativeTags';
 import { RangeTokenizer } from './RangeTokenizer';
 import { readTagLyrics } from './readTagLyrics';
@@ -35,27 +30,6 @@ export interface AudioMetadata extends TagFields {
 
 /** The conventional album artist tag, which keeps a compilation together as one album. */
 const COMPILATION_ARTIST = 'Various Artists';
-
-/** Returns `null` for video, for audio that the player does not support, and for headers without audio. */
-function detectFormat({ container = '', codec = '', bitrate, hasVideo }: IFormat): TrackFormat | null {
-    // Fragmented MP4 reports no bitrate. In the other containers, that means there is no audio data.
-    if (/^(MPEG-4\/AAC|ALAC)/.test(codec) && container !== 'CAF') {
-        return hasVideo && !/^M4[AB]/.test(container) ? null : 'm4a';
-    }
-    if (!bitrate) {
-        return null;
-    }
-    if (container === 'MPEG' && codec.endsWith('Layer 3')) {
-        return 'mp3';
-    }
-    if (container.startsWith('ADTS')) {
-        return 'aac';
-    }
-    if (container === 'FLAC') {
-        return 'flac';
-    }
-    return container === 'WAVE' ? 'wav' : null;
-}
 
 function cleanText(text: string | undefined): string | null {
     return text?.normalize('NFC').trim() || null;
@@ -88,7 +62,7 @@ export async function readAudioMetadata(file: ReadableFile): Promise<AudioMetada
         id3v23Separator: '',
     });
     const { container, codec, duration = 0 } = metadata.format;
-    const format = detectFormat(metadata.format);
+    const format = detectFormat(metadata.format, file.size);
     const durationMs = Math.round(duration * 1000);
     if (format === null || !(durationMs > 0 && Number.isFinite(durationMs))) {
         throw new Error(`No supported audio: container ${container}, codec ${codec}, duration ${duration} s`);

@@ -1,9 +1,8 @@
-const path = require('node:path');
-
 module.exports = {
     presets: ['module:@react-native/babel-preset'],
     plugins: [
-        ['module-resolver', { alias: { '@': path.join(__dirname, 'src') }, extensions: ['.ts', '.tsx'] }],
+        // A relative alias compiles to relative imports. Checkouts share Metro's cache, so none may be absolute.
+        ['module-resolver', { cwd: __dirname, alias: { '@': './src' }, extensions: ['.ts', '.tsx'] }],
         '@babel/plugin-transform-export-namespace-from',
         'react-native-worklets/plugin',
     ],

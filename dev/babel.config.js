@@ -1,8 +1,4 @@
-const path = require('node:path');
-
 module.exports = {
     presets: ['babel-preset-expo'],
-    plugins: [
-        ['module-resolver', { alias: { '@': path.join(__dirname, '../src') }, extensions: ['.ts', '.tsx'] }],
-    ],
+    plugins: [['module-resolver', { cwd: __dirname, alias: { '@': '../src' }, extensions: ['.ts', '.tsx'] }]],
 };

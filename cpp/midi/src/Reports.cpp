@@ -64,8 +64,9 @@ std::string createMidiReport(Bytes midiBytes) {
         const double totalSeconds = measureSong(file).totalSeconds;
         SongText text = readSongText(file);
         std::erase_if(text.lyrics, [&](const LyricLine& line) { return line.seconds > totalSeconds; });
-        return R"({"title":)" + formatText(text.title) + R"(,"durationMs":)" + formatMilliseconds(totalSeconds) +
-               R"(,"lyrics":)" + formatArray(text.lyrics, formatLyricLine) + "}";
+        return R"({"title":)" + formatText(text.title) + R"(,"durationMs":)" +
+               formatMilliseconds(totalSeconds) + R"(,"lyrics":)" +
+               formatArray(text.lyrics, formatLyricLine) + "}";
     } catch (const Refusal& refusal) {
         return formatRefusal(refusal);
     }

@@ -49,7 +49,8 @@ inline Float4x4 transposeRows(const Float4x4& rows) {
 /// Returns the sum of `rows[0]` in lane 0, that of `rows[1]` in lane 1, and so on.
 inline Float4 sumEachRow(const Float4x4& rows) {
     const auto sumPairs = [](Float4 first, Float4 second) {
-        return __builtin_shufflevector(first, second, 0, 2, 4, 6) + __builtin_shufflevector(first, second, 1, 3, 5, 7);
+        return __builtin_shufflevector(first, second, 0, 2, 4, 6) +
+               __builtin_shufflevector(first, second, 1, 3, 5, 7);
     };
     return sumPairs(sumPairs(rows[0], rows[1]), sumPairs(rows[2], rows[3]));
 }

@@ -66,7 +66,8 @@ void setModulator(std::vector<Modulator>& modulators, const Modulator& modulator
 std::vector<Modulator> createDefaultModulators() {
     constexpr uint16_t kBipolar = ModulatorSource::kBipolarFlag;
     constexpr uint16_t kDescendingConcave =
-        ModulatorSource::kDescendingFlag | (static_cast<int>(SourceCurve::Concave) << ModulatorSource::kCurveShift);
+        ModulatorSource::kDescendingFlag |
+        (static_cast<int>(SourceCurve::Concave) << ModulatorSource::kCurveShift);
     // Section 8.4 also lists velocity to cutoff. Banks are voiced on synthesizers that omit it.
     return {
         {createSource(SourceInput::Velocity, kDescendingConcave), Generator::Attenuation, 960},

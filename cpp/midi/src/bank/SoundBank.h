@@ -41,7 +41,8 @@ struct SoundBank {
     /// By bank number and program.
     std::map<std::pair<int, int>, Preset> presets;
 
-    /// Falls back to bank 0 or kit 0, then to the first preset of the same kind. Returns null if there is none.
+    /// Falls back to bank 0 or kit 0, then to the first preset of the same kind. Returns null if there is
+    /// none.
     const Preset* findPreset(int bankNumber, int program) const;
     std::vector<Layer> findLayers(const Preset& preset, int key, int velocity) const;
 };

@@ -49,7 +49,8 @@ Sample readSample(ByteReader record, size_t pointCount) {
     if (sample.rootKey > 127) {
         sample.rootKey = 60; // An unpitched sample.
     }
-    const bool isInFile = (type & kRomSampleFlag) == 0 && sample.start < sample.end && sample.end <= pointCount;
+    const bool isInFile =
+        (type & kRomSampleFlag) == 0 && sample.start < sample.end && sample.end <= pointCount;
     // One unusable sample is silent, and leaves the rest of the bank usable.
     return isInFile && sample.sampleRate > 0 ? sample : Sample{};
 }
@@ -89,7 +90,8 @@ void checkZoneCount(const Preset& preset, const std::vector<Instrument>& instrum
         zoneCount += instruments[zone.targetIndex].size();
     }
     if (zoneCount > kMaxZonesPerPreset) {
-        throw Refusal(RefusalReason::Invalid, "A preset exceeds " + std::to_string(kMaxZonesPerPreset) + " zones");
+        throw Refusal(RefusalReason::Invalid,
+                      "A preset exceeds " + std::to_string(kMaxZonesPerPreset) + " zones");
     }
 }
 

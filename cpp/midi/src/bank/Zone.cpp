@@ -18,8 +18,8 @@ Zone createDefaultInstrumentZone() {
 
     Zone zone = createDefaultPresetZone();
     for (const Generator time : {ModulationLfoDelay, VibratoLfoDelay, ModulationDelay, ModulationAttack,
-                                 ModulationHold, ModulationDecay, ModulationRelease, VolumeDelay, VolumeAttack,
-                                 VolumeHold, VolumeDecay, VolumeRelease}) {
+                                 ModulationHold, ModulationDecay, ModulationRelease, VolumeDelay,
+                                 VolumeAttack, VolumeHold, VolumeDecay, VolumeRelease}) {
         zone.generators[time] = kOneMillisecond;
     }
     for (const Generator generator : {FixedKey, FixedVelocity, RootKey}) {

@@ -7,7 +7,8 @@
 
 namespace starling {
 
-/// Remembers the last `historyFrameCount` frames of a signal, contiguously, so that loops over them vectorize.
+/// Remembers the last `historyFrameCount` frames of a signal, contiguously, so that loops over them
+/// vectorize.
 class DelayLine {
   public:
     explicit DelayLine(size_t historyFrameCount)

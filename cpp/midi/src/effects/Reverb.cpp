@@ -56,7 +56,8 @@ void Reverb::processBlock(const Block& input, StereoBlock& output) {
         const float gain = lines_[line].gain;
         Block& side = line % 2 == 0 ? output.left : output.right;
         for (int frame = 0; frame < kBlockFrameCount; ++frame) {
-            echoes[line][frame] = gain * (1 - kDamping) * delayed[frame] + gain * kDamping * delayed[frame + 1];
+            echoes[line][frame] =
+                gain * (1 - kDamping) * delayed[frame] + gain * kDamping * delayed[frame + 1];
             side[frame] += kReverbGain * echoes[line][frame];
         }
     }

@@ -10,7 +10,8 @@ enum class RefusalReason { NotMidi, NotSoundFont, Invalid, Compressed, NoNotes, 
 /// Thrown for a file whose content cannot be used. Failures to read or write are other exceptions.
 class Refusal : public std::runtime_error {
   public:
-    Refusal(RefusalReason reason, const std::string& message) : std::runtime_error(message), reason_(reason) {}
+    Refusal(RefusalReason reason, const std::string& message)
+        : std::runtime_error(message), reason_(reason) {}
 
     RefusalReason getReason() const { return reason_; }
 

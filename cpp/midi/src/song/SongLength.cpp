@@ -62,7 +62,8 @@ SongLength measureSong(const MidiFile& file) {
         throw Refusal(RefusalReason::NoNotes, "The MIDI file has no note-on event");
     }
     if (*lastNoteEventSeconds > kMaxNoteSeconds) {
-        throw Refusal(RefusalReason::TooLong, "The notes exceed " + std::to_string(kMaxNoteSeconds) + " seconds");
+        throw Refusal(RefusalReason::TooLong,
+                      "The notes exceed " + std::to_string(kMaxNoteSeconds) + " seconds");
     }
     const double noteSeconds = std::min(lastHeldSeconds, *lastNoteEventSeconds + kMaxHoldSeconds);
     return {noteSeconds, noteSeconds + kDecaySeconds};

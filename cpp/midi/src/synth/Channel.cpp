@@ -119,7 +119,8 @@ int Channel::resolveBankNumber() const {
         return lsb;
     }
     // GS has melodic instruments under the numbers of the XG kits.
-    const bool isXgKit = standard_ != MidiStandard::RolandGs && (msb == kXgEffectsKitBank || msb == kXgDrumBank);
+    const bool isXgKit =
+        standard_ != MidiStandard::RolandGs && (msb == kXgEffectsKitBank || msb == kXgDrumBank);
     if (isDrumPart_ || isXgKit || msb == kGm2DrumBank) {
         return kDrumBankNumber;
     }

@@ -13,9 +13,11 @@ struct EnvelopeGenerators {
 EnvelopeGenerators getEnvelopeGenerators(Envelope::Kind kind) {
     using enum Generator;
     if (kind == Envelope::Kind::Volume) {
-        return {VolumeDelay, VolumeAttack, VolumeHold, VolumeDecay, VolumeSustain, KeyToVolumeHold, KeyToVolumeDecay};
+        return {VolumeDelay,   VolumeAttack,    VolumeHold,      VolumeDecay,
+                VolumeSustain, KeyToVolumeHold, KeyToVolumeDecay};
     }
-    return {ModulationDelay, ModulationAttack, ModulationHold, ModulationDecay, ModulationSustain, KeyToModulationHold, KeyToModulationDecay};
+    return {ModulationDelay,   ModulationAttack,    ModulationHold,      ModulationDecay,
+            ModulationSustain, KeyToModulationHold, KeyToModulationDecay};
 }
 
 int countWholeBlocks(float seconds) {
@@ -59,7 +61,8 @@ float Envelope::advanceBlock() {
 void Envelope::startRelease(float seconds) {
     // The attack has another curve than the release, so the level is converted to keep the output continuous.
     if (stage_ == Stage::Attack && level_ > 0) {
-        level_ = kind_ == Kind::Volume ? 1 - convertGainToAttenuation(level_) / kFullAttenuationCentibels : computeOutput();
+        level_ = kind_ == Kind::Volume ? 1 - convertGainToAttenuation(level_) / kFullAttenuationCentibels
+                                       : computeOutput();
     }
     stage_ = Stage::Release;
     fallPerBlock_ = 1.0f / countRampBlocks(seconds);
@@ -70,7 +73,8 @@ float Envelope::computeOutput() const {
     if (kind_ == Kind::Modulation) {
         return stage_ == Stage::Attack ? applyConvexCurve(level_) : level_;
     }
-    return hasPeaked() && level_ > 0 ? convertAttenuationToGain((1 - level_) * kFullAttenuationCentibels) : level_;
+    return hasPeaked() && level_ > 0 ? convertAttenuationToGain((1 - level_) * kFullAttenuationCentibels)
+                                     : level_;
 }
 
 } // namespace starling

@@ -11,7 +11,8 @@ class Lfo {
     explicit Lfo(float delayTimecents) : remainingDelaySeconds_(convertTimecentsToSeconds(delayTimecents)) {}
 
     void setFrequency(float cents) {
-        phasePerBlock_ = kPeriod * convertCentsToHertz(std::clamp(cents, -16'000.0f, 4500.0f)) * kBlockSeconds;
+        phasePerBlock_ =
+            kPeriod * convertCentsToHertz(std::clamp(cents, -16'000.0f, 4500.0f)) * kBlockSeconds;
     }
 
     /// Moves on by one block, and returns the output at its end.

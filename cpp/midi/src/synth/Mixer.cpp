@@ -54,7 +54,8 @@ GroupBlocks applyFiltersAndGains(Group group, const GroupSamples& samples) {
         Float4x4 frameRows;
         for (int row = 0; row < kLaneCount; ++row) {
             const int frame = startFrame + row;
-            const Float4 input = sumEachRow({samples[0][frame], samples[1][frame], samples[2][frame], samples[3][frame]});
+            const Float4 input =
+                sumEachRow({samples[0][frame], samples[1][frame], samples[2][frame], samples[3][frame]});
             frameRows[row] = gain * filter.processFrame(input);
             gain += gainStep;
         }

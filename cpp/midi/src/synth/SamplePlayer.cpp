@@ -112,7 +112,8 @@ inline Float4 SamplePlayer::readPoints() {
         position_ = loopPosition + (position_ - loopPosition) % ((loopEnd_ - loopStart_) * kOnePoint);
     }
     const int64_t index = getFirstIndex(position_);
-    const std::array points{readPoint(index), readPoint(index + 1), readPoint(index + 2), readPoint(index + 3)};
+    const std::array points{readPoint(index), readPoint(index + 1), readPoint(index + 2),
+                            readPoint(index + 3)};
     return loadInt16x4(points.data());
 }
 

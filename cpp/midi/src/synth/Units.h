@@ -40,7 +40,8 @@ inline float convertPermilleToFraction(float permille) {
 
 /// Maps 0..1 to 0..1. As a share of the full attenuation, the result gives a gain of (1 - value) squared.
 inline float applyConcaveCurve(float value) {
-    return value >= 1 ? 1 : std::min(1.0f, 2 * convertGainToAttenuation(1 - value) / kFullAttenuationCentibels);
+    return value >= 1 ? 1
+                      : std::min(1.0f, 2 * convertGainToAttenuation(1 - value) / kFullAttenuationCentibels);
 }
 
 inline float applyConvexCurve(float value) {

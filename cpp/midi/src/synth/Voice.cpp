@@ -28,7 +28,8 @@ Note applyFixedValues(Note note, const Zone& zone) {
 }
 
 BusGains computeBusGains(const VoiceParameters& parameters, float gain) {
-    const float panAngle = convertPermilleToFraction(parameters[Generator::Pan] + 500) * std::numbers::pi_v<float> / 2;
+    const float panAngle =
+        convertPermilleToFraction(parameters[Generator::Pan] + 500) * std::numbers::pi_v<float> / 2;
     return {
         .left = gain * std::cos(panAngle),
         .right = gain * std::sin(panAngle),
@@ -118,7 +119,8 @@ void Voice::applyParameters() {
 float Voice::computeBasePitchCents() const {
     const int zoneRootKey = layer_.instrumentZone->generators[Generator::RootKey];
     const int rootKey = zoneRootKey >= 0 ? zoneRootKey : layer_.sample->rootKey;
-    const float keyCents = static_cast<float>(soundingNote_.key - rootKey) * parameters_[Generator::CentsPerKey];
+    const float keyCents =
+        static_cast<float>(soundingNote_.key - rootKey) * parameters_[Generator::CentsPerKey];
     const float zoneCents = 100 * parameters_[Generator::CoarseTuning] + parameters_[Generator::FineTuning];
     const bool isDrum = getChannel().getBankNumber() == kDrumBankNumber;
     const float songCents = getChannel().getTuningCents() + (isDrum ? 0 : channels_->getMasterTuningCents());

@@ -29,6 +29,7 @@ import { sharedListItemsReducer } from './sharedListItems/slice';
 import { sharedListsReducer } from './sharedLists/slice';
 import { sleepTimerReducer } from './sleepTimer/slice';
 import { smartPlaylistsReducer } from './smartPlaylists/slice';
+import { soundBankActivityReducer } from './soundBankActivity/slice';
 import { soundBanksReducer } from './soundBanks/slice';
 import { storageReducer } from './storage/slice';
 import { suspendedQueueReducer } from './suspendedQueue/slice';
@@ -81,6 +82,7 @@ const transientReducers = {
     ratingLinks: ratingLinksReducer,
     ratingsImport: ratingsImportReducer,
     sleepTimer: sleepTimerReducer,
+    soundBankActivity: soundBankActivityReducer,
     storage: storageReducer,
     syncActivity: syncActivityReducer,
     watch: watchReducer,

@@ -19,7 +19,7 @@ export const settings = {
         lyrics: {
             title: 'Lyrics are looked up when you ask',
             message:
-                "A search sends the track's title, artist, album and length to LRCLIB, a public lyrics service.",
+                "A search sends the track's title, artist and length to LRCLIB, a public lyrics service.",
         },
         sharing: {
             title: 'You choose what to share',

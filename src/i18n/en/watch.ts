@@ -1,11 +1,11 @@
 export const watch = {
     status: {
-        preparing: 'Preparing for watch…',
-        waiting: 'Waiting for watch…',
+        preparing: 'Preparing…',
+        waiting: 'Waiting…',
         sending: 'Sending %{percentage}%',
-        failed: 'Not sent to watch',
+        failed: 'Not sent',
         onWatch: 'On watch',
-        removing: 'Removing from watch…',
+        removing: 'Removing…',
     },
     send: { title: 'Send to watch', shortTitle: 'Watch' },
     retry: { title: 'Retry sending to watch', shortTitle: 'Retry' },

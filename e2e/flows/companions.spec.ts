@@ -1,0 +1,23 @@
+import { expect, test } from '../support/test';
+
+test('a rating event from the widget shows on Now Playing', async ({ app }) => {
+    await app.openApp();
+    await app.getStars('Afterglow Avenue').waitFor();
+
+    await app.panel.getByLabel('Event stars').selectOption('2');
+    await app.panel.getByRole('button', { name: 'Send star event' }).click();
+
+    await expect(app.getStars('Afterglow Avenue')).toHaveAttribute('aria-valuenow', '2');
+});
+
+test('a file reaches the watch', async ({ app }) => {
+    await app.openApp();
+    await app.tapButton('Files');
+
+    await app.getButton('Tailwind').click({ delay: 900 });
+    await app.tapButton('Send to watch');
+    await app.phone.getByText('Waiting…').waitFor();
+    await app.panel.getByRole('button', { name: 'Complete transfers' }).click();
+
+    await expect(app.phone.getByText('On watch')).toBeVisible();
+});

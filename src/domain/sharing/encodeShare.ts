@@ -1,0 +1,33 @@
+import { Deflate } from 'fflate';
+import { processInChunks } from '../async/processInChunks';
+import { concatenateBytes } from '../files/concatenateBytes';
+import { encodeText } from '../text/encodeText';
+import { assertWithinLimit, encodeHeader, INITIAL_CHECKSUM, updateChecksum } from './payloadFormat';
+import { LOVE_VALUES, type Share, type SharedItem } from './share';
+
+const ITEMS_PER_CHUNK = 500;
+
+function encodeItem({ title, artist, stars, love }: SharedItem): unknown {
+    return [title, artist, stars, LOVE_VALUES.indexOf(love)];
+}
+
+/** Returns the payload of a link or share file. Rejects with a `ShareError` if it exceeds the size limit. */
+export async function encodeShare({ label, items }: Share): Promise<Uint8Array> {
+    const compressedChunks: Uint8Array[] = [];
+    const deflater = new Deflate((chunk) => compressedChunks.push(chunk));
+    let checksum = INITIAL_CHECKSUM;
+    let bodyByteCount = 0;
+
+    function writeLines(values: unknown[]): void {
+        const bytes = encodeText(values.map((value) => `${JSON.stringify(value)}\n`).join(''));
+        bodyByteCount += bytes.length;
+        assertWithinLimit(bodyByteCount);
+        checksum = updateChecksum(checksum, bytes);
+        deflater.push(bytes);
+    }
+
+    writeLines([label]);
+    await processInChunks(items, (chunk) => writeLines(chunk.map(encodeItem)), ITEMS_PER_CHUNK);
+    deflater.push(new Uint8Array(0), true);
+    return concatenateBytes([encodeHeader(checksum), ...compressedChunks]);
+}

@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createDevicePlayer } from '@/services/player/createDevicePlayer';
+import { createDeviceViewCapture } from '@/services/viewCapture/createDeviceViewCapture';
 import { createStore, type AppStore } from '@/store/createStore';
 import { createFakeFileSystem } from '../fakes/createFakeFileSystem';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
@@ -15,7 +16,7 @@ export interface Preview {
     eraseData(): Promise<void>;
 }
 
-/** Builds the store on the fakes. The player and AsyncStorage are real, because both run in a browser. */
+/** Builds the store on the fakes. The player, view capture and AsyncStorage are real: they run in a browser. */
 export async function createPreview(): Promise<Preview> {
     const platform = getPreviewOption('platform');
     const databaseName = `starling-${getPreviewOption('scenario')}-${platform}`;
@@ -36,5 +37,10 @@ export async function createPreview(): Promise<Preview> {
         await Promise.all([storage.clear(), ...fileSystem.listAllPaths().map(fileSystem.deleteFile)]);
     }
 
-    return { store: createStore({ ...services, player: createDevicePlayer() }), services, eraseData };
+    const store = createStore({
+        ...services,
+        player: createDevicePlayer(),
+        viewCapture: createDeviceViewCapture(fileSystem),
+    });
+    return { store, services, eraseData };
 }

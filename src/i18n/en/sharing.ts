@@ -1,12 +1,13 @@
 export const sharing = {
     section: 'Sharing',
     trackCount: { one: '1 track', other: '%{count} tracks' },
-    topOfTotal: 'Top %{count} of %{total}',
+    love: { love: 'Loved', dislike: 'Disliked' },
     send: {
         title: 'Share Ratings',
         scope: 'Share',
         label: 'Label',
         editLabel: 'Label this share',
+        labelField: 'Your name or a title',
         defaultLabel: 'My favorites',
         defaultTrackLabel: 'My rating',
         partialLabel: '%{label} (top %{count} of %{total})',
@@ -23,6 +24,7 @@ export const sharing = {
         title: 'What to share',
         favorites: 'All 4–5 star tracks',
         track: 'One track',
+        trackHint: 'To share one track, touch and hold it in any list.',
         playlists: 'Playlists',
     },
     empty: {
@@ -35,8 +37,8 @@ export const sharing = {
         brand: 'Starling',
         code: 'QR code',
         more: 'and %{count} more',
-        scanList: 'Scan to open the list in Starling.',
-        scanTrack: 'Scan to compare with your rating in Starling.',
+        topOfTotal: 'Top %{count} of %{total}',
+        scanAll: { one: 'Scan to compare ratings in Starling.', other: 'Scan to open the list in Starling.' },
         scanPart: 'Scan to open these in Starling. The attached file has them all.',
         noCode: 'Too long for a QR code. Open the link in the message with Starling.',
     },
@@ -45,6 +47,7 @@ export const sharing = {
         tracks: 'Titles, artists and ratings',
         file: 'Attached, because the whole list is too long for the code',
         message: 'Message',
+        messageCaption: 'Anyone can read it without the app',
         footer: 'The card goes as a picture. Nothing else is sent.',
     },
     summary: {
@@ -56,15 +59,16 @@ export const sharing = {
     },
     import: {
         title: 'Import Share',
-        intro: "See a friend's ratings",
-        instructions:
-            'Copy the message they sent and paste it here, or choose their .starling file. Your own ratings stay as they are.',
+        intro: {
+            title: "See a friend's ratings",
+            message:
+                'Copy the message they sent and paste it here, or choose their .starling file. Your own ratings stay as they are.',
+        },
         paste: 'Paste message',
         chooseFile: 'Choose file',
         reading: 'Opening the share…',
         save: 'Save to Playlists',
-        saveHint: "Saving doesn't change your ratings.",
-        saved: 'This list is in your playlists.',
+        saved: 'Saved in Playlists',
         open: 'Open list',
     },
     failure: {
@@ -97,13 +101,11 @@ export const sharing = {
         comparing: 'Comparing with your music…',
         sender: 'Them',
         recipient: 'You',
-        love: 'Loved',
-        dislike: 'Disliked',
-        notFound: 'Not found',
+        notFound: 'Not found in your music',
         showAll: 'Show all',
         noneFound: 'None of these tracks were found in your music.',
-        noneRatedByBoth: "You haven't rated any of the same tracks yet.",
         agreement: {
+            zero: "You haven't rated any of the same tracks yet.",
             one: 'You agree on %{agreedCount} of 1 track you both rated.',
             other: 'You agree on %{agreedCount} of the %{count} tracks you both rated.',
         },

@@ -1,4 +1,40 @@
-// SKELETON(sharing): not implemented yet.
+import { SHARE_FILE_EXTENSION } from '@/domain/sharing/payloadFormat';
+import { containsShareLink } from '@/domain/sharing/shareLink';
+import { appStarted, externalFileOpened, linkOpened } from '../lifecycle/actions';
+import { deleteOrphanedItems } from '../sharedLists/thunks';
 import type { StartListening } from '../types';
+import { shareReadEnded, shareReceived } from './slice';
+import { readShare } from './thunks';
 
-export function addIncomingShareListeners(_startListening: StartListening): void {}
+export function addIncomingShareListeners(startListening: StartListening): void {
+    startListening({
+        actionCreator: appStarted,
+        effect: (_action, { dispatch }) => dispatch(deleteOrphanedItems()),
+    });
+
+    startListening({
+        actionCreator: linkOpened,
+        effect: ({ payload: url }, { dispatch }) => {
+            if (containsShareLink(url)) {
+                dispatch(shareReceived({ text: url }));
+            }
+        },
+    });
+
+    startListening({
+        actionCreator: externalFileOpened,
+        effect: ({ payload: file }, { dispatch }) => {
+            if (file.name.toLowerCase().endsWith(SHARE_FILE_EXTENSION)) {
+                dispatch(shareReceived({ file }));
+            }
+        },
+    });
+
+    startListening({
+        actionCreator: shareReceived,
+        effect: async ({ payload: source }, { cancelActiveListeners, dispatch, pause }) => {
+            cancelActiveListeners();
+            dispatch(shareReadEnded(await pause(dispatch(readShare(source)))));
+        },
+    });
+}

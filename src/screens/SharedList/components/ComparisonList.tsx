@@ -1,0 +1,89 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { TextButton } from '@/components/buttons/TextButton';
+import { Fill, Row } from '@/components/Layout';
+import { StrongCaption } from '@/components/Typography';
+import { listMatchedTracks, type ItemMatch, type ShareComparison } from '@/domain/sharing/compareShare';
+import type { Track } from '@/domain/tracks/track';
+import { t } from '@/i18n';
+import { useAppDispatch } from '@/store/hooks';
+import { playTracks } from '@/store/queue/thunks';
+import { MIN_TOUCH_SIZE, PAGE_MARGIN } from '@/theme';
+import { ComparisonSummary, type FilterName } from './ComparisonSummary';
+import { FoundItemRow, MissingItemRow } from './ItemRows';
+
+interface ComparisonListProps extends Partial<FlashListProps<ItemMatch>> {
+    comparison: ShareComparison;
+    header: ReactNode;
+    /** Names the queue when a row plays. */
+    sourceName: string;
+    onPlay?: () => void;
+}
+
+const ListHeading = styled(Row)`
+    min-height: ${MIN_TOUCH_SIZE}px;
+    padding: 0 4px 0 ${PAGE_MARGIN}px;
+`;
+
+/** The items of a share beside the user's own ratings, below a summary that filters them. */
+export function ComparisonList({
+    comparison,
+    header,
+    sourceName,
+    onPlay,
+    ...listProps
+}: ComparisonListProps) {
+    const dispatch = useAppDispatch();
+    // A filter keeps the rows that it had when it was chosen, so that rating a track never removes its row.
+    const [filter, setFilter] = useState<{ name: FilterName; matches: ItemMatch[] }>();
+    const matches = filter?.matches ?? comparison.all;
+
+    function toggleFilter(name: FilterName) {
+        setFilter(name === filter?.name ? undefined : { name, matches: comparison[name] });
+    }
+
+    function playFromTrack(track: Track) {
+        const tracks = listMatchedTracks(matches);
+        dispatch(playTracks(tracks, { sourceName, startIndex: tracks.indexOf(track) }));
+        onPlay?.();
+    }
+
+    return (
+        <FlashList
+            {...listProps}
+            data={matches}
+            getItemType={({ track }) => (track ? 'found' : 'missing')}
+            renderItem={({ item: { item, track } }) =>
+                track ? (
+                    <FoundItemRow item={item} track={track} onPress={() => playFromTrack(track)} />
+                ) : (
+                    <MissingItemRow item={item} />
+                )
+            }
+            ListHeaderComponent={
+                <>
+                    {header}
+                    <ComparisonSummary
+                        comparison={comparison}
+                        activeFilter={filter?.name}
+                        onToggleFilter={toggleFilter}
+                    />
+                    <ListHeading>
+                        <Fill>
+                            <StrongCaption role="heading">
+                                {t(`sharing.comparison.headings.${filter?.name ?? 'all'}`)}
+                            </StrongCaption>
+                        </Fill>
+                        {filter && (
+                            <TextButton
+                                title={t('sharing.comparison.showAll')}
+                                onPress={() => setFilter(undefined)}
+                            />
+                        )}
+                    </ListHeading>
+                </>
+            }
+        />
+    );
+}

@@ -1,0 +1,30 @@
+import { useCallback } from 'react';
+import { useAsyncResult } from '@/components/useAsyncResult';
+import { compareShare, matchItems, type ShareComparison } from '@/domain/sharing/compareShare';
+import type { SharedItem } from '@/domain/sharing/share';
+import { useAppSelector } from '@/store/hooks';
+import { selectIsLibrarySettled } from '@/store/library/selectors';
+import { selectStars } from '@/store/ratings/selectors';
+import { selectTrackMatcher } from '@/store/sharedLists/selectors';
+
+/** Compares `items` with the user's music and stars, in chunks. Returns `undefined` until the first result. */
+export function useShareComparison(items: SharedItem[]): ShareComparison | undefined {
+    const matchTrack = useAppSelector((state) =>
+        selectIsLibrarySettled(state) ? selectTrackMatcher(state) : undefined,
+    );
+    const ratings = useAppSelector((state) => state.ratings);
+    const ratingLinks = useAppSelector((state) => state.ratingLinks);
+
+    const { result: matches } = useAsyncResult(
+        useCallback(async () => matchTrack && matchItems(items, matchTrack), [items, matchTrack]),
+    );
+    const { result: comparison } = useAsyncResult(
+        useCallback(
+            async () =>
+                matches &&
+                compareShare(matches, (ratingKey) => selectStars({ ratings, ratingLinks }, ratingKey)),
+            [matches, ratings, ratingLinks],
+        ),
+    );
+    return comparison;
+}

@@ -1,7 +1,14 @@
 import { TextInput } from 'react-native';
 
-/** Adds what react-native-web lacks of the React Native API that our libraries call. */
+/** Makes text inputs in react-native-web behave as they do on a phone. */
 export function completeReactNativeWeb(): void {
     // @gorhom/bottom-sheet calls this when an input in a sheet loses focus.
     Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+    // A browser scrolls even a clipped view to reveal a focused input, which displaces an opening sheet.
+    for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+        prototype.focus = function focusWithoutScrolling() {
+            HTMLElement.prototype.focus.call(this, { preventScroll: true });
+        };
+    }
 }

@@ -7,6 +7,7 @@ const LIBRARY_WARNINGS = [
     /props\.pointerEvents is deprecated/,
     /"shadow\*" style props are deprecated/,
     /^Failed to parse audio contentType/,
+    /^could not find scrollable ref/,
 ];
 
 export interface PreviewDriver {

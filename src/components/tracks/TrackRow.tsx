@@ -26,6 +26,7 @@ export interface TrackRowProps {
     onLongPress?: () => void;
     /** The default is the artist. `null` leaves the line out. */
     caption?: string | null;
+    captionLineCount?: number;
     /** The default is the artwork. */
     leading?: ReactNode;
     /** The default is the stars and the heart. */
@@ -57,6 +58,7 @@ export const TrackRow = memo(function TrackRow({
     onPress,
     onLongPress,
     caption = track.artist ?? t('common.unknownArtist'),
+    captionLineCount = 1,
     leading = <Artwork track={track} />,
     trailing,
     isHighlighted,
@@ -92,7 +94,7 @@ export const TrackRow = memo(function TrackRow({
                     <Label numberOfLines={1} $color={showsHighlight ? 'accent' : titleColor}>
                         {track.title}
                     </Label>
-                    {details !== '' && <Caption numberOfLines={1}>{details}</Caption>}
+                    {details !== '' && <Caption numberOfLines={captionLineCount}>{details}</Caption>}
                 </Fill>
             </Summary>
             {trailing ?? (

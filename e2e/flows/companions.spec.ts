@@ -7,7 +7,7 @@ test('a rating event from the widget shows on Now Playing', async ({ app }) => {
     await app.panel.getByLabel('Event stars').selectOption('2');
     await app.panel.getByRole('button', { name: 'Send star event' }).click();
 
-    await expect(app.getStars('Afterglow Avenue')).toHaveAttribute('aria-valuenow', '2');
+    await expect(app.getStars('Afterglow Avenue')).toHaveAttribute('aria-valuetext', '2 stars');
 });
 
 test('a file reaches the watch', async ({ app }) => {

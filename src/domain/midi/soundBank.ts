@@ -20,7 +20,7 @@ export const BUILT_IN_BANK: SoundBank = {
     name: 'General MIDI',
     fileUri: null,
     byteCount: 31_281_186,
-    presetCount: 270,
+    presetCount: 269,
 };
 
 export function isImportedBank(bank: SoundBank): bank is ImportedSoundBank {

@@ -55,10 +55,12 @@ void Reverb::processBlock(const Block& input, StereoBlock& output) {
         const float* delayed = lines_[line].delay.getHistory();
         const float gain = lines_[line].gain;
         Block& side = line % 2 == 0 ? output.left : output.right;
+        // Alternating signs cancel the echoes that both sides share, which widens the image.
+        const float outputGain = line / 2 % 2 == 0 ? kReverbGain : -kReverbGain;
         for (int frame = 0; frame < kBlockFrameCount; ++frame) {
             echoes[line][frame] =
                 gain * (1 - kDamping) * delayed[frame] + gain * kDamping * delayed[frame + 1];
-            side[frame] += kReverbGain * echoes[line][frame];
+            side[frame] += outputGain * echoes[line][frame];
         }
     }
 

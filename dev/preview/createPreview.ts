@@ -18,7 +18,7 @@ export interface Preview {
 
 /** Builds the store on the fakes. The player, view capture and AsyncStorage are real: they run in a browser. */
 export async function createPreview(): Promise<Preview> {
-    const platform = getPreviewOption('platform');
+    const platform = getPreviewOption('system');
     const databaseName = `starling-${getPreviewOption('scenario')}-${platform}`;
     const storage = createAsyncStorage(databaseName);
     const fileSystem = createFakeFileSystem(await openBrowserFileStore(`${databaseName}-files`));

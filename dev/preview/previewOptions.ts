@@ -2,7 +2,7 @@
 export const OPTION_VALUES = {
     scenario: ['demo', 'empty', 'large'],
     size: ['390x844', '320x568', '430x932'],
-    platform: ['ios', 'android'],
+    system: ['ios', 'android'],
     storage: ['readable', 'unreadable'],
 } as const;
 

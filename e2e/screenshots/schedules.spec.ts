@@ -7,7 +7,7 @@ async function openSchedules(app: PreviewDriver) {
 }
 
 defineScreenshots('schedules and their warnings', async (app, captureScreen) => {
-    await app.openApp({ platform: 'android' });
+    await app.openApp({ system: 'android' });
     await openSchedules(app);
     await captureScreen('schedules');
     await app.panel.getByLabel('Exact alarms').uncheck();

@@ -55,7 +55,7 @@ export function NotificationControls({ preview }: { preview: Preview }) {
                 initialValue={state.permission}
                 onChange={(permission) => changeState({ permission })}
             />
-            {getPreviewOption('platform') === 'android' && (
+            {getPreviewOption('system') === 'android' && (
                 <PanelCheckbox
                     label="Exact alarms"
                     initialValue={state.allowsExactAlarms}

@@ -32,7 +32,7 @@ export function ScenarioControls({ preview }: { preview: Preview }) {
                 options={{ '320x568': '320 × 568', '390x844': '390 × 844', '430x932': '430 × 932' }}
             />
             <OptionSelect
-                name="platform"
+                name="system"
                 label="Fakes behave like"
                 options={{ ios: 'iOS', android: 'Android' }}
             />

@@ -156,6 +156,16 @@ describe('the app', () => {
         ]);
     });
 
+    test('opens .starling files', () => {
+        const { CFBundleDocumentTypes, UTExportedTypeDeclarations } = readInfoPlist('Starling');
+        const [{ UTTypeIdentifier, UTTypeTagSpecification }] = UTExportedTypeDeclarations;
+
+        expect(UTTypeTagSpecification['public.filename-extension']).toEqual(['starling']);
+        expect(CFBundleDocumentTypes).toContainEqual(
+            expect.objectContaining({ LSItemContentTypes: [UTTypeIdentifier] }),
+        );
+    });
+
     test('declares that it collects no data', () => {
         expect(readProjectFile('ios/Starling/PrivacyInfo.xcprivacy')).toMatch(
             /NSPrivacyCollectedDataTypes<\/key>\s*<array\/>/,

@@ -15,14 +15,14 @@ export interface SearchResult<Item> {
 /** White space and ASCII punctuation other than the apostrophe. */
 const WORD_SEPARATORS = /[\s!-&(-/:-@[-`{-~]+/;
 
-/** Almost every word is one edit away from a shorter one. */
+/** A shorter word is one edit away from too many others. */
 const MIN_CORRECTED_LENGTH = 4;
 const MAX_LENGTH_DIFFERENCE = 2;
 const MAX_CANDIDATE_COUNT = 8;
 const FUSE_OPTIONS = { threshold: 0.4, ignoreLocation: true, includeScore: true };
 
-function splitQuery(query: string): string[] {
-    return foldText(query).split(/\s+/).filter(Boolean);
+function splitIntoWords(text: string): string[] {
+    return text.split(WORD_SEPARATORS).filter(Boolean);
 }
 
 function filterByWord<Item extends Searchable>(items: readonly Item[], word: string): readonly Item[] {
@@ -35,7 +35,10 @@ export function filterByQuery<Item extends Searchable>(
     query: string,
 ): readonly Item[] {
     // The longest word usually leaves the fewest items for the others to scan.
-    const words = splitQuery(query).sort((left, right) => right.length - left.length);
+    const words = foldText(query)
+        .split(/\s+/)
+        .filter(Boolean)
+        .sort((left, right) => right.length - left.length);
     return words.reduce(filterByWord, items);
 }
 
@@ -44,7 +47,16 @@ export function listWords(items: readonly Searchable[]): string[] {
     const text = items.map((item) => item.searchText).join(' ');
     // Regular expressions are slow on Hermes, so this one sees each word only once.
     const distinctText = Array.from(new Set(text.split(' '))).join(' ');
-    return Array.from(new Set(distinctText.split(WORD_SEPARATORS))).filter(Boolean);
+    return Array.from(new Set(splitIntoWords(distinctText)));
+}
+
+/** Lists the variants of `word` in which two adjacent letters are swapped. */
+function listTranspositions(word: string): string[] {
+    return Array.from(
+        { length: word.length - 1 },
+        (_, index) =>
+            word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2),
+    );
 }
 
 /** Lists the words of `vocabulary` that are closest to `word`, best first. */
@@ -56,7 +68,9 @@ function listCorrections(word: string, vocabulary: readonly string[]): string[] 
     const candidates = vocabulary.filter(
         (candidate) => getLengthDifference(candidate) <= MAX_LENGTH_DIFFERENCE,
     );
-    return new Fuse(candidates, FUSE_OPTIONS)
+    // Fuse counts a transposition as two errors, which is too many for a short word.
+    const transposedWords = listTranspositions(word).filter((variant) => candidates.includes(variant));
+    const similarWords = new Fuse(candidates, FUSE_OPTIONS)
         .search(word)
         .sort(
             (left, right) =>
@@ -65,6 +79,7 @@ function listCorrections(word: string, vocabulary: readonly string[]): string[] 
         )
         .slice(0, MAX_CANDIDATE_COUNT)
         .map(({ item }) => item);
+    return [...transposedWords, ...similarWords];
 }
 
 /** Replaces each word that occurs nowhere in `vocabulary`. Returns `null` if no replacement finds an item. */
@@ -73,11 +88,9 @@ function searchWithCorrections<Item extends Searchable>(
     query: string,
     vocabulary: readonly string[],
 ): SearchResult<Item> | null {
-    const words = splitQuery(query);
+    const words = splitIntoWords(foldText(query));
     const unknownWords = words.filter((word) => !vocabulary.some((known) => known.includes(word)));
-    if (unknownWords.length === 0) {
-        return null;
-    }
+
     let matches = words.filter((word) => !unknownWords.includes(word)).reduce(filterByWord, items);
     for (const word of unknownWords) {
         const correction = listCorrections(word, vocabulary).find((candidate) =>
@@ -89,7 +102,9 @@ function searchWithCorrections<Item extends Searchable>(
         matches = filterByWord(matches, correction);
         words[words.indexOf(word)] = correction;
     }
-    return { items: matches, correctedQuery: words.join(' ') };
+    return words.length > 0 && matches.length > 0
+        ? { items: matches, correctedQuery: words.join(' ') }
+        : null;
 }
 
 /** Scans `items` for `query`. Only if that finds nothing, it corrects typos with the words of `vocabulary`. */

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import { SOURCE_FILTERS } from '../browse/sourceFilter';
+import { createId } from '../ids/createId';
 import { userPlaylistSchema } from '../playlists/userPlaylist';
 import { ruleSchema } from './rule';
 
@@ -23,3 +24,19 @@ export const smartPlaylistSchema = userPlaylistSchema.merge(criteriaSchema);
 
 export type Criteria = z.infer<typeof criteriaSchema>;
 export type SmartPlaylist = z.infer<typeof smartPlaylistSchema>;
+
+/** The criteria that `criteria` omits match every track and sort by title. */
+export function createSmartPlaylist(name: string, criteria: Partial<Criteria>): SmartPlaylist {
+    return {
+        id: createId(),
+        name,
+        createdAt: Date.now(),
+        source: 'both',
+        match: 'all',
+        rules: [],
+        sort: 'title',
+        limit: null,
+        randomSeed: createId(),
+        ...criteria,
+    };
+}

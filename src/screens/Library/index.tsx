@@ -15,6 +15,9 @@ import { useAppSelector } from '@/store/hooks';
 import { selectCurrentTrack } from '@/store/queue/selectors';
 import { FilesScreen } from '../Files';
 import type { RootScreenProps } from '../routes';
+import { AlbumsTab } from './Albums';
+import { ArtistsTab } from './Artists';
+import { PlaylistsTab } from './Playlists';
 import type { LibraryTabParams } from './routes';
 import { MINI_PLAYER_GAP, MINI_PLAYER_INSET } from './tabListProps';
 import { SongsTab } from './Songs';
@@ -26,9 +29,9 @@ const TAB_BAR_HEIGHT = 54;
 
 const TABS = [
     { name: 'Songs', icon: Music, rootComponent: SongsTab },
-    { name: 'Albums', icon: Disc3, rootComponent: SongsTab },
-    { name: 'Artists', icon: MicVocal, rootComponent: SongsTab },
-    { name: 'Playlists', icon: ListMusic, rootComponent: SongsTab },
+    { name: 'Albums', icon: Disc3, rootComponent: AlbumsTab },
+    { name: 'Artists', icon: MicVocal, rootComponent: ArtistsTab },
+    { name: 'Playlists', icon: ListMusic, rootComponent: PlaylistsTab },
     { name: 'Files', icon: Folder, rootComponent: FilesScreen },
 ] as const;
 

@@ -13,3 +13,6 @@ export const TAB_LIST_PROPS = {
     keyboardDismissMode: 'on-drag',
     keyboardShouldPersistTaps: 'handled',
 } as const;
+
+/** By default FlashList follows its first visible row to wherever another sort or filter puts it. */
+export const FIXED_SCROLL_OFFSET = { disabled: true };

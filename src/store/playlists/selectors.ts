@@ -1,4 +1,5 @@
 import type { PlaylistReference, PlaylistSummary } from '@/domain/playlists/playlistReference';
+import { listWords, searchItems, type SearchResult } from '@/domain/search/search';
 import { compareText, foldText } from '@/domain/text/foldText';
 import type { Track } from '@/domain/tracks/track';
 import { createSingleEntrySelector } from '../createSingleEntrySelector';
@@ -35,6 +36,14 @@ export const selectPlaylistSummaries = createSingleEntrySelector(
     ],
 );
 
+export const selectPlaylistResults = createSingleEntrySelector(
+    [selectPlaylistSummaries, (_state: RootState, query: string) => query],
+    (summaries, query): SearchResult<PlaylistSummary> => {
+        const items = summaries.map((summary) => ({ ...summary, searchText: foldText(summary.name) }));
+        return searchItems(items, query, listWords(items));
+    },
+);
+
 export function selectPlaylistName(state: RootState, { kind, id }: PlaylistReference): string | undefined {
     return selectPlaylistSummaries(state).find((summary) => summary.kind === kind && summary.id === id)?.name;
 }
@@ -57,11 +66,15 @@ function selectTracksByIds(state: RootState, trackIds: readonly string[]): Track
     return tracks;
 }
 
+export function selectUserPlaylistTracks(state: RootState, playlistId: string): Track[] {
+    return selectTracksByIds(state, selectUserTrackIds(state, playlistId));
+}
+
 /** Returns the playlist's tracks that this device has, or `null` if the playlist does not exist. */
 export function selectPlaylistTracks(state: RootState, { kind, id }: PlaylistReference): Track[] | null {
     switch (kind) {
         case 'user':
-            return state.playlists[id] ? selectTracksByIds(state, selectUserTrackIds(state, id)) : null;
+            return state.playlists[id] ? selectUserPlaylistTracks(state, id) : null;
         case 'library': {
             const playlist = selectLibraryPlaylists(state).find((candidate) => candidate.id === id);
             return playlist ? selectTracksByIds(state, playlist.trackIds) : null;

@@ -3,7 +3,7 @@ import { createId } from '@/domain/ids/createId';
 import type { Track } from '@/domain/tracks/track';
 import { playlistTracksChanged } from '../playlistTracks/slice';
 import type { AppThunk } from '../types';
-import { selectUserTrackIds } from './selectors';
+import { selectUserPlaylistTracks, selectUserTrackIds } from './selectors';
 import { playlistStored } from './slice';
 
 /** Returns the id of the new, empty playlist. */
@@ -15,13 +15,14 @@ export function createPlaylist(name: string): AppThunk<string> {
     };
 }
 
-/** Appends those of `tracks` that the playlist lacks, and returns how many those are. */
-export function addPlaylistTracks(playlistId: string, tracks: readonly Track[]): AppThunk<number> {
+/** Appends those of `tracks` that the playlist lacks, and returns them. */
+export function addPlaylistTracks(playlistId: string, tracks: readonly Track[]): AppThunk<Track[]> {
     return (dispatch, getState) => {
-        const storedIds = selectUserTrackIds(getState(), playlistId);
-        const trackIds = Array.from(new Set(storedIds.concat(tracks.map((track) => track.id))));
+        const storedIds = new Set(selectUserTrackIds(getState(), playlistId));
+        const addedTracks = Array.from(new Set(tracks)).filter((track) => !storedIds.has(track.id));
+        const trackIds = Array.from(storedIds).concat(addedTracks.map((track) => track.id));
         dispatch(playlistTracksChanged({ playlistId, trackIds }));
-        return trackIds.length - storedIds.length;
+        return addedTracks;
     };
 }
 
@@ -32,11 +33,19 @@ export function removePlaylistTrack(playlistId: string, trackId: string): AppThu
     };
 }
 
-/** Moves `trackId` to the index of `targetTrackId`. Row indexes would be wrong while tracks are missing. */
-export function movePlaylistTrack(playlistId: string, trackId: string, targetTrackId: string): AppThunk {
+/** `fromIndex` and `toIndex` count only the tracks that this device has. Does nothing if either is out of range. */
+export function movePlaylistTrack(playlistId: string, fromIndex: number, toIndex: number): AppThunk {
     return (dispatch, getState) => {
-        const storedIds = selectUserTrackIds(getState(), playlistId);
-        const trackIds = moveItem(storedIds, storedIds.indexOf(trackId), storedIds.indexOf(targetTrackId));
-        dispatch(playlistTracksChanged({ playlistId, trackIds }));
+        const tracks = selectUserPlaylistTracks(getState(), playlistId);
+        const [movedTrack, targetTrack] = [tracks[fromIndex], tracks[toIndex]];
+        if (movedTrack && targetTrack) {
+            const storedIds = selectUserTrackIds(getState(), playlistId);
+            const trackIds = moveItem(
+                storedIds,
+                storedIds.indexOf(movedTrack.id),
+                storedIds.indexOf(targetTrack.id),
+            );
+            dispatch(playlistTracksChanged({ playlistId, trackIds }));
+        }
     };
 }

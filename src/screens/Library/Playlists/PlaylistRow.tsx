@@ -1,0 +1,58 @@
+import ListMusic from 'lucide-react-native/icons/list-music';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { Artwork } from '@/components/artwork/Artwork';
+import { findCoverTrack } from '@/domain/browse/trackGroup';
+import type { PlaylistSummary } from '@/domain/playlists/playlistReference';
+import type { Track } from '@/domain/tracks/track';
+import { t } from '@/i18n';
+import { describeRules } from '@/i18n/describeRules';
+import { useAppSelector } from '@/store/hooks';
+import { selectPlaylistTracks } from '@/store/playlists/selectors';
+import { selectSharedListItems } from '@/store/sharedLists/selectors';
+import type { RootState } from '@/store/types';
+import { IconTile, LinkRow } from '../components/LinkRow';
+
+interface PlaylistRowProps {
+    playlist: PlaylistSummary;
+    trailing?: ReactNode;
+    onPress: () => void;
+}
+
+const KIND_ICONS = { smart: Sparkles, user: ListMusic, library: ListMusic, shared: Users };
+
+/** Returns `null` for a smart playlist or a shared list, whose tracks take a pass over the library. */
+function selectListedTracks(state: RootState, playlist: PlaylistSummary): Track[] | null {
+    return playlist.kind === 'user' || playlist.kind === 'library'
+        ? selectPlaylistTracks(state, playlist)
+        : null;
+}
+
+export function PlaylistRow({ playlist, ...rowProps }: PlaylistRowProps) {
+    const { kind, id, name } = playlist;
+    const smartPlaylist = useAppSelector((state) =>
+        kind === 'smart' ? state.smartPlaylists[id] : undefined,
+    );
+    const tracks = useAppSelector((state) => selectListedTracks(state, playlist));
+    const count = useAppSelector((state) => (tracks ?? selectSharedListItems(state, id)).length);
+    const coverTrack = findCoverTrack(tracks ?? []);
+    return (
+        <LinkRow
+            title={name}
+            caption={
+                smartPlaylist
+                    ? describeRules(smartPlaylist.rules, smartPlaylist.match)
+                    : t('browse.songCount', { count })
+            }
+            leading={
+                coverTrack ? (
+                    <Artwork track={coverTrack} />
+                ) : (
+                    <IconTile icon={KIND_ICONS[kind]} isAccented={kind === 'smart'} />
+                )
+            }
+            {...rowProps}
+        />
+    );
+}

@@ -1,0 +1,33 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { PropsWithChildren } from 'react';
+import styled from 'styled-components/native';
+import { EmptyState } from '@/components/status/EmptyState';
+import { Caption } from '@/components/Typography';
+import { t } from '@/i18n';
+import { PAGE_MARGIN } from '@/theme';
+
+const Note = styled(Caption)`
+    padding: 4px ${PAGE_MARGIN}px;
+`;
+
+export function CorrectionNote({ correctedQuery }: { correctedQuery: string | null }) {
+    return (
+        correctedQuery !== null && (
+            <Note aria-live="polite" numberOfLines={1}>
+                {t('browse.search.corrected', { query: correctedQuery })}
+            </Note>
+        )
+    );
+}
+
+export function NoSearchResults({ query, children }: PropsWithChildren<{ query: string }>) {
+    return (
+        <EmptyState
+            icon={SearchX}
+            title={t('browse.search.noResults')}
+            message={t('browse.search.noResultsMessage', { query: query.trim() })}
+        >
+            {children}
+        </EmptyState>
+    );
+}

@@ -1,0 +1,60 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { Fill } from '@/components/Layout';
+import { findSectionStart, type Titled } from '@/domain/browse/titleOrder';
+import { FIXED_SCROLL_OFFSET, TAB_LIST_PROPS } from '../tabListProps';
+import { AlphabetIndex } from './AlphabetIndex';
+
+export interface TabListProps<Item> extends FlashListProps<Item> {
+    data: readonly Item[];
+    /** Offers the A–Z index. `data` must then be in the order of `compareTitles`. */
+    isAlphabetical?: boolean;
+    /** The list returns to its top when this changes. */
+    listKey?: string;
+}
+
+const INDEX_GUTTER = 8;
+const MIN_INDEXED_ITEM_COUNT = 8;
+
+/** Returns the width that a list gives up for the A–Z index, which is 0 if it has none. */
+export function getIndexGutter(itemCount: number, isAlphabetical: boolean): number {
+    return isAlphabetical && itemCount >= MIN_INDEXED_ITEM_COUNT ? INDEX_GUTTER : 0;
+}
+
+/** A list of songs, albums or artists. */
+export function TabList<Item extends Titled>({
+    data,
+    isAlphabetical = false,
+    listKey,
+    ...listProps
+}: TabListProps<Item>) {
+    const listRef = useRef<FlashListRef<Item>>(null);
+    const indexGutter = getIndexGutter(data.length, isAlphabetical);
+    const hasIndex = indexGutter > 0;
+    useScrollToTop(listRef);
+
+    useEffect(() => {
+        listRef.current?.scrollToTop({ animated: false });
+    }, [listKey]);
+
+    function scrollToSection(label: string) {
+        listRef.current?.scrollToIndex({ index: findSectionStart(data, label), animated: false });
+    }
+
+    return (
+        <Fill>
+            <Fill style={{ marginRight: indexGutter }}>
+                <FlashList
+                    ref={listRef}
+                    {...TAB_LIST_PROPS}
+                    maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+                    showsVerticalScrollIndicator={!hasIndex}
+                    data={data}
+                    {...listProps}
+                />
+            </Fill>
+            {hasIndex && <AlphabetIndex onSelect={scrollToSection} />}
+        </Fill>
+    );
+}

@@ -1,0 +1,97 @@
+import { defineScreenshots } from '../support/defineScreenshots';
+import { LONG_PRESS, openTab } from '../support/library';
+
+defineScreenshots('browsing songs', async (app, captureScreen) => {
+    await app.openApp();
+    await app.tapButton('Library');
+    await captureScreen('songs');
+    await app.getButton('Amber Arcade').click(LONG_PRESS);
+    await captureScreen('track-actions');
+    await app.tapButton('Select');
+    await app.tapButton('Afterglow Avenue');
+    await captureScreen('songs-selection');
+    await app.tapButton('More');
+    await app.tapButton('Add to playlist');
+    await captureScreen('playlist-choice');
+    await app.tapButton('Close');
+    await app.tapButton('Cancel selection');
+    await app.phone.getByRole('radio', { name: '4 stars and up' }).click();
+    await app.getStars('Afterglow Avenue').getByTestId('star-2').click();
+    await captureScreen('songs-filtered');
+    await app.phone.getByRole('searchbox').fill('xylophone');
+    await captureScreen('songs-no-results');
+    await app.tapButton('Clear filters');
+    await app.phone.getByRole('searchbox').fill('harbour');
+    await captureScreen('songs-corrected');
+    await app.tapButton('Sort by');
+    await captureScreen('songs-sort');
+});
+
+defineScreenshots('browsing albums and artists', async (app, captureScreen) => {
+    await app.openApp();
+    await openTab(app, 'Albums');
+    await captureScreen('albums');
+    await app.tapButton('Doorways');
+    await captureScreen('album');
+    await app.tapButton('More');
+    await captureScreen('album-menu');
+    await app.tapButton('Select songs');
+    await app.tapButton('Cancel selection');
+    await app.tapButton('Back');
+    await app.phone.getByRole('searchbox', { name: 'Search albums' }).fill('baths');
+    await app.tapButton(/^Live at/);
+    await captureScreen('album-long-title');
+    await app.phone.getByTestId('tab-Artists').click();
+    await captureScreen('artists');
+    await app.tapButton('Fern Radio');
+    await captureScreen('artist');
+    await app.phone.getByRole('heading', { name: 'Fern Radio' }).hover();
+    await app.page.mouse.wheel(0, 420);
+    await captureScreen('artist-scrolled');
+});
+
+defineScreenshots('browsing playlists', async (app, captureScreen) => {
+    await app.openApp();
+    await openTab(app, 'Playlists');
+    await app.getButton('Kitchen Dancing').waitFor();
+    await captureScreen('playlists');
+    await app.tapButton('Kitchen Dancing');
+    await captureScreen('playlist');
+    await app.tapButton('Add songs');
+    await captureScreen('playlist-add-songs');
+    await app.tapButton('Close');
+    await app.tapButton('More');
+    await app.tapButton('Reorder or remove songs');
+    await captureScreen('playlist-reorder');
+    await app.tapButton('Close');
+    await app.tapButton('Back');
+    await app.tapButton('Forgotten Favorites');
+    await captureScreen('smart-playlist');
+    await app.tapButton('More');
+    await app.tapButton('Edit rules');
+    await captureScreen('smart-editor');
+    await app.tapButton('Add rule');
+    await app.phone.getByLabel('Limit').fill('5000');
+    await app.tapButton('Save');
+    await captureScreen('smart-editor-errors');
+});
+
+defineScreenshots('browsing an empty library', async (app, captureScreen) => {
+    await app.openApp({ scenario: 'empty' });
+    await app.tapButton('Library');
+    await app.tapButton('Continue');
+    await captureScreen('songs-empty');
+    await app.phone.getByTestId('tab-Playlists').click();
+    await captureScreen('playlists-empty');
+    await app.tapButton('Top Rated');
+    await app.tapButton('Save');
+    await app.tapButton('Top Rated');
+    await captureScreen('smart-playlist-empty');
+    await app.tapButton('Back');
+    await app.tapButton('New');
+    await captureScreen('playlists-new');
+    await app.tapButton('New playlist');
+    await app.phone.getByLabel('Name').fill('Road Trip');
+    await app.tapButton('Create');
+    await captureScreen('playlist-empty');
+});

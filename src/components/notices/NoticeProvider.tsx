@@ -6,7 +6,10 @@ import { PAGE_MARGIN } from '@/theme';
 import { Column } from '../Layout';
 import { NoticeToast, WriteErrorToast } from './Toasts';
 
-const SetNoticeOffsetContext = createContext<(offset: number) => void>(() => undefined);
+/** Applies `offset`, and returns a function that withdraws it. */
+type RequestOffset = (offset: number) => () => void;
+
+const RequestOffsetContext = createContext<RequestOffset | null>(null);
 
 const Overlay = styled(Column)`
     position: absolute;
@@ -16,26 +19,29 @@ const Overlay = styled(Column)`
 
 /** While the calling screen has focus, keeps notices `offset` points above the bottom safe area. */
 export function useNoticeOffset(offset: number): void {
-    const setOffset = useContext(SetNoticeOffsetContext);
-    useFocusEffect(
-        useCallback(() => {
-            setOffset(offset);
-            return () => setOffset(0);
-        }, [offset, setOffset]),
-    );
+    const requestOffset = useContext(RequestOffsetContext);
+    useFocusEffect(useCallback(() => requestOffset?.(offset), [offset, requestOffset]));
 }
 
 /** Shows the store's notice, and any failure to save, above every screen and sheet. */
 export function NoticeProvider({ children }: PropsWithChildren) {
     const { bottom } = useSafeAreaInsets();
-    const [offset, setOffset] = useState(0);
+    const [activeRequest, setActiveRequest] = useState<{ offset: number } | null>(null);
+
+    const requestOffset = useCallback<RequestOffset>((offset) => {
+        const request = { offset };
+        setActiveRequest(request);
+        // The screen that loses focus can withdraw after the next screen has made its request.
+        return () => setActiveRequest((current) => (current === request ? null : current));
+    }, []);
+
     return (
-        <SetNoticeOffsetContext value={setOffset}>
+        <RequestOffsetContext value={requestOffset}>
             {children}
-            <Overlay $gap={8} style={{ bottom: bottom + offset + 8 }}>
+            <Overlay $gap={8} style={{ bottom: bottom + (activeRequest?.offset ?? 0) + 8 }}>
                 <WriteErrorToast />
                 <NoticeToast />
             </Overlay>
-        </SetNoticeOffsetContext>
+        </RequestOffsetContext>
     );
 }

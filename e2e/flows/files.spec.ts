@@ -1,11 +1,14 @@
+import { swipeRow } from '../support/swipeRow';
 import { expect, test } from '../support/test';
 
-test('an imported FLAC plays, and keeps its rating after a reload', async ({ app }) => {
+test.beforeEach(async ({ app }) => {
     await app.openApp({ scenario: 'empty' });
     await app.tapButton('Files');
     await app.pickFiles('Import', ['../public/demo-files/paper-kites.flac']);
     await expect(app.phone.getByText('FLAC · 0:42')).toBeVisible();
+});
 
+test('an imported FLAC plays, and keeps its rating after a reload', async ({ app }) => {
     await app.tapButton('Paper Kites');
     await app.tapButton('Open Now Playing');
     const seekBar = app.phone.getByRole('slider', { name: 'Playback position' });
@@ -17,4 +20,13 @@ test('an imported FLAC plays, and keeps its rating after a reload', async ({ app
     await app.page.reload();
 
     await expect(app.getStars('Paper Kites')).toHaveAttribute('aria-valuetext', '4 stars');
+});
+
+test('a swipe that starts on the stars offers Rename and rates nothing', async ({ app }) => {
+    await swipeRow(app, 'Paper Kites');
+    await app.phone.getByText('Rename').first().click();
+    await app.phone.getByRole('textbox', { name: 'Name' }).fill('Box Kites');
+    await app.tapButton('Save');
+
+    await expect(app.getStars('Box Kites')).toHaveAttribute('aria-valuetext', 'Not rated');
 });

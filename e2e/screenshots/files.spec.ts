@@ -1,13 +1,5 @@
 import { defineScreenshots } from '../support/defineScreenshots';
-import type { PreviewDriver } from '../support/test';
-
-async function swipeRow(app: PreviewDriver, title: string) {
-    const { right, y } = await app.getButton(title).evaluate((element) => element.getBoundingClientRect());
-    await app.page.mouse.move(right + 100, y + 30);
-    await app.page.mouse.down();
-    await app.page.mouse.move(right - 80, y + 30, { steps: 8 });
-    await app.page.mouse.up();
-}
+import { swipeRow } from '../support/swipeRow';
 
 defineScreenshots('Files and its actions', async (app, captureScreen) => {
     await app.openApp();

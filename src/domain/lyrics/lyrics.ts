@@ -14,6 +14,9 @@ export interface ParsedLyrics {
     lines: LyricLine[];
 }
 
+/** `'undecodable'` stands for karaoke text in a legacy encoding. */
+export type EmbeddedLyrics = ParsedLyrics | 'undecodable' | null;
+
 export interface Lyrics extends ParsedLyrics {
     kind: LyricsKind;
 }

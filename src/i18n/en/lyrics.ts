@@ -14,6 +14,11 @@ export const lyrics = {
     searching: 'Searching for lyrics…',
     state: {
         none: { title: 'No lyrics yet', message: 'Search online, or attach an .lrc file.' },
+        undecodable: {
+            title: "Can't read these lyrics",
+            message:
+                "This file's karaoke text isn't encoded as UTF-8. Search online, or attach an .lrc file.",
+        },
         instrumental: { title: 'Instrumental', message: 'This song has no words.' },
         notFound: { title: 'No lyrics found', message: 'Try fewer words or another spelling.' },
         unavailable: {

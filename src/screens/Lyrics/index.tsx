@@ -13,7 +13,8 @@ import { LyricsBody } from './components/LyricsBody';
 import { LyricsFooter } from './components/LyricsFooter';
 import { LyricsHeader } from './components/LyricsHeader';
 
-const GLOW_FRAME = { top: -330, left: '-50%', width: '200%', height: 620 } as const;
+/** Fainter than on Now Playing, because text lies on it. */
+const GLOW_STYLE = { top: -230, left: '-70%', width: '240%', height: 640, opacity: 0.5 } as const;
 
 export function LyricsScreen() {
     const dispatch = useAppDispatch();
@@ -28,7 +29,7 @@ export function LyricsScreen() {
 
     return track ? (
         <Screen>
-            <ArtworkGlow track={track} style={GLOW_FRAME} />
+            <ArtworkGlow track={track} style={GLOW_STYLE} />
             <LyricsHeader track={track} />
             <Fill>
                 <LyricsBody track={track} />

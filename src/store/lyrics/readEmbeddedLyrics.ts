@@ -1,16 +1,22 @@
 import { readAudioLyrics } from '@/domain/audio/readAudioMetadata';
-import type { ParsedLyrics } from '@/domain/lyrics/lyrics';
+import type { EmbeddedLyrics } from '@/domain/lyrics/lyrics';
 import { isLibraryTrackId, type Track } from '@/domain/tracks/track';
 import { withTemporaryPath } from '@/services/fileSystem/temporaryFiles';
 import type { Services } from '@/services/Services';
 
-async function readKaraokeLyrics({ midiRenderer }: Services, path: string): Promise<ParsedLyrics | null> {
+async function readKaraokeLyrics({ midiRenderer }: Services, path: string): Promise<EmbeddedLyrics> {
     const inspection = await midiRenderer.inspectMidiFile(path);
-    const lines = 'info' in inspection ? inspection.info.lyrics : [];
+    if ('refusal' in inspection) {
+        return null;
+    }
+    const { lyrics: lines, hasUndecodableLyrics } = inspection.info;
+    if (hasUndecodableLyrics) {
+        return 'undecodable';
+    }
     return lines.length > 0 ? { synced: true, lines } : null;
 }
 
-async function readLibraryLyrics(services: Services, track: Track): Promise<ParsedLyrics | null> {
+async function readLibraryLyrics(services: Services, track: Track): Promise<EmbeddedLyrics> {
     const { fileSystem, musicLibrary } = services;
     const { source, fileUri, title } = track;
     if (source === 'midi' && fileUri !== null) {
@@ -24,7 +30,7 @@ async function readLibraryLyrics(services: Services, track: Track): Promise<Pars
 }
 
 /** Reads the lyrics in the tags of a file or library track, or the karaoke text of a MIDI file. */
-export async function readEmbeddedLyrics(services: Services, track: Track): Promise<ParsedLyrics | null> {
+export async function readEmbeddedLyrics(services: Services, track: Track): Promise<EmbeddedLyrics> {
     if (isLibraryTrackId(track.id) || track.fileUri === null) {
         return readLibraryLyrics(services, track);
     }

@@ -22,7 +22,7 @@ export const selectAvailableLyrics = createSingleEntrySelector(
     (lrc, embedded, online): Lyrics[] =>
         LYRICS_KINDS.flatMap((kind) => {
             const lyrics = { lrc, embedded, online }[kind];
-            return lyrics ? [{ kind, ...lyrics }] : [];
+            return lyrics && lyrics !== 'undecodable' ? [{ kind, ...lyrics }] : [];
         }),
 );
 

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { LyricsKind, ParsedLyrics } from '@/domain/lyrics/lyrics';
+import type { EmbeddedLyrics, LyricsKind } from '@/domain/lyrics/lyrics';
 import { lyricsAttached, onlineLyricsCached } from '../lyrics/slice';
 
 export type SearchFailure = 'notFound' | 'unavailable' | 'timedOut';
@@ -9,7 +9,7 @@ export type SearchStatus = 'idle' | 'searching' | SearchFailure;
 interface LyricsSearchState {
     trackId: string | null;
     /** `undefined` while they are being read. */
-    embeddedLyrics?: ParsedLyrics | null;
+    embeddedLyrics?: EmbeddedLyrics;
     /** The source that the user asked for. It overrides the priority order until the track changes. */
     chosenKind: LyricsKind | null;
     status: SearchStatus;
@@ -25,7 +25,7 @@ const slice = createSlice({
             ...initialState,
             trackId: action.payload,
         }),
-        embeddedLyricsRead(state, action: PayloadAction<{ trackId: string; lyrics: ParsedLyrics | null }>) {
+        embeddedLyricsRead(state, action: PayloadAction<{ trackId: string; lyrics: EmbeddedLyrics }>) {
             if (action.payload.trackId === state.trackId) {
                 state.embeddedLyrics = action.payload.lyrics;
             }

@@ -65,7 +65,7 @@ export function FileList({ tracks, unreadableFiles, query }: FileListProps) {
                     <FileRow
                         track={item}
                         onPress={() => playFromIndex(index - errorRowCount)}
-                        onSwipeStart={setOpenRow}
+                        setOpenRow={setOpenRow}
                     />
                 )
             }

@@ -20,11 +20,14 @@ const BannerArea = styled.View`
 
 function MissingLyrics({ track, status }: { track: Track; status: SearchStatus }) {
     const openSheet = useOpenSheet();
+    const idleState = useAppSelector((state) =>
+        state.lyricsSearch.embeddedLyrics === 'undecodable' ? 'undecodable' : 'none',
+    );
     if (status === 'searching') {
         return <LoadingState message={t('lyrics.searching')} />;
     }
     return (
-        <LyricsMessage state={status === 'idle' ? 'none' : status}>
+        <LyricsMessage state={status === 'idle' ? idleState : status}>
             {status === 'notFound' && (
                 <Chip
                     isProminent

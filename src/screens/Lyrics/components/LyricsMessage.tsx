@@ -2,6 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
 import Music from 'lucide-react-native/icons/music';
 import SearchX from 'lucide-react-native/icons/search-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { PropsWithChildren } from 'react';
 import { ScrollView } from 'react-native';
@@ -11,6 +12,7 @@ import { t } from '@/i18n';
 
 export const MESSAGE_ICONS = {
     none: MessageSquareQuote,
+    undecodable: TriangleAlert,
     instrumental: Music,
     notFound: SearchX,
     unavailable: WifiOff,

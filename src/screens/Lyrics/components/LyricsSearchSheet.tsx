@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import styled from 'styled-components/native';
 import { Button } from '@/components/buttons/Button';
 import { TextField } from '@/components/form/TextField';
@@ -6,21 +6,15 @@ import { Fill, Row } from '@/components/Layout';
 import { ListSheet } from '@/components/sheets/ListSheet';
 import { useCloseSheet } from '@/components/sheets/SheetProvider';
 import { LoadingState } from '@/components/status/LoadingState';
+import { useAsyncResult } from '@/components/useAsyncResult';
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
 import { createSearchText, type OnlineLyrics } from '@/services/lyricsProvider/LyricsProvider';
 import { useAppDispatch } from '@/store/hooks';
-import type { SearchFailure } from '@/store/lyricsSearch/slice';
 import { cacheOnlineLyrics, searchOnlineLyrics } from '@/store/lyricsSearch/thunks';
 import { PAGE_MARGIN } from '@/theme';
 import { LyricsMessage } from './LyricsMessage';
 import { LyricsResults } from './LyricsResults';
-
-interface Search {
-    text: string;
-    /** Absent while the request runs. */
-    outcome?: OnlineLyrics[] | SearchFailure;
-}
 
 const MAX_SEARCH_LENGTH = 300;
 
@@ -36,17 +30,11 @@ const SubmitButton = styled(Button)`
 /** Searches for `initialText` at once. A new search discards the answer to the one before it. */
 function useLyricsSearch(initialText: string) {
     const dispatch = useAppDispatch();
-    const [search, setSearch] = useState<Search>({ text: initialText });
-
-    useEffect(() => {
-        if (search.outcome === undefined) {
-            dispatch(searchOnlineLyrics(search.text)).then((outcome) =>
-                setSearch((current) => (current === search ? { ...search, outcome } : current)),
-            );
-        }
-    }, [dispatch, search]);
-
-    return { outcome: search.outcome, startSearch: (text: string) => setSearch({ text }) };
+    // An object, so that submitting the same text searches again.
+    const [search, setSearch] = useState({ text: initialText });
+    const runSearch = useCallback(() => dispatch(searchOnlineLyrics(search.text)), [dispatch, search]);
+    const { result, isPending } = useAsyncResult(runSearch);
+    return { outcome: isPending ? undefined : result, startSearch: (text: string) => setSearch({ text }) };
 }
 
 /** Lets the user edit the query, and choose the lyrics of `track` from its results. */

@@ -68,6 +68,7 @@ export function FileRow({ track, onPress, setOpenRow }: FileRowProps) {
                 <TrackRow
                     track={track}
                     caption={joinDetails(formatName, formatDuration(track.durationMs), watchAction?.status)}
+                    captionLineCount={3}
                     screenReaderActions={actions}
                     onPress={onPress}
                     onLongPress={showActions}

@@ -20,8 +20,8 @@ async function assertFreeSpace(fileSystem: FileSystem, byteCount: number): Promi
     }
 }
 
-/** A provider may report no size, so both limits are checked again after the copy. */
-async function copyWithinLimits(fileSystem: FileSystem, file: ExternalFile, path: string): Promise<void> {
+/** Rejects with `ImportRefusedError` above 2 GB or on a full disk. It checks twice: `file.size` may be unknown. */
+export async function copyWithinLimits(fileSystem: FileSystem, file: ExternalFile, path: string): Promise<void> {
     assertAudioFileSize(file.size ?? 0);
     await assertFreeSpace(fileSystem, file.size ?? 0);
     try {

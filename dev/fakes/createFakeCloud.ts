@@ -7,9 +7,7 @@ import { createCloudStore } from '@/services/cloud/createCloudStore';
 import { verifyDirectoryAccess } from '@/services/cloud/verifyDirectoryAccess';
 import { createFakeSyncDirectory, type FakeSyncDirectory } from './createFakeSyncDirectory';
 import type { FakeContext } from './FakeContext';
-
-/** The only login that the fake accepts, at any address. */
-export const FAKE_WEBDAV_LOGIN = { username: 'listener', password: 'murmuration' };
+import { FAKE_WEBDAV_LOGIN } from './fakeWebDavLogin';
 
 export const FAKE_DIRECTORY_LOCATION: DirectoryLocation = {
     kind: 'directory',

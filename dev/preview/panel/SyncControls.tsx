@@ -2,7 +2,7 @@ import { MAX_STARS } from '@/domain/ratings/rating';
 import { selectCurrentTrack } from '@/store/queue/selectors';
 import { selectStars } from '@/store/ratings/selectors';
 import { syncRequested } from '@/store/syncActivity/slice';
-import { FAKE_WEBDAV_LOGIN } from '../../fakes/createFakeCloud';
+import { FAKE_WEBDAV_LOGIN } from '../../fakes/fakeWebDavLogin';
 import type { FakeCloudMode } from '../../fakes/createFakeSyncDirectory';
 import type { Preview } from '../createPreview';
 import { PanelSection, PanelSelect } from './controls';

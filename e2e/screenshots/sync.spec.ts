@@ -20,9 +20,13 @@ defineScreenshots('sync with a cloud folder', async (app, captureScreen) => {
     await setCloudMode(app, 'online');
     await onlineCheckbox.uncheck();
     await folderOption.click();
-    await captureScreen('sync-waiting');
+    await captureScreen('sync-offline');
     await app.tapButton('Back');
-    await captureScreen('sync-settings');
+    await app.tapButton('Back');
+    await app.phone.getByRole('checkbox', { name: 'Dislike Afterglow Avenue' }).click();
+    await captureScreen('now-playing-dislike');
+    await app.tapButton('Settings');
+    await captureScreen('sync-settings-waiting');
     await syncSwitch.click();
     await onlineCheckbox.check();
     await app.tapButton('Location');

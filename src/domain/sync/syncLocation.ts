@@ -18,3 +18,7 @@ export type SyncLocation = DirectoryLocation | WebDavLocation;
 export function getLocationId(location: SyncLocation): string {
     return location.kind === 'directory' ? location.reference : `${location.url} ${location.username}`;
 }
+
+export function getServerHost({ url }: WebDavLocation): string {
+    return url.split('/')[2] ?? url;
+}

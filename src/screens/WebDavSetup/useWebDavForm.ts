@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useDiscardConfirmation } from '@/components/screen/useDiscardConfirmation';
 import { parseWebDavAddress } from '@/domain/sync/parseWebDavAddress';
@@ -55,6 +56,8 @@ export function useWebDavForm() {
     }
 
     function submitForm() {
+        // The keyboard would cover the result.
+        Keyboard.dismiss();
         setWasSubmitted(true);
         const { url } = parseWebDavAddress(values.address);
         if (url !== null && !errors.username && !errors.password && !isConnecting) {

@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '@/domain/async/processInChunks';
 import { mergeIntoIndex } from '@/domain/sync/ratingIndex';
 import { getSyncProblem } from '@/domain/sync/SyncError';
 import { decodeSyncFile, MAX_SYNC_FILE_SIZE, type DecodedSyncFile } from '@/domain/sync/syncFile';
@@ -28,6 +29,9 @@ export async function readSyncFiles(
         readErrors: [],
     };
     for (const [fileIndex, { name, size }] of files.entries()) {
+        if (fileIndex > 0) {
+            await yieldToEventLoop();
+        }
         try {
             const decoded = await readSyncFile(directory, { name, size });
             if (decoded) {

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { RadioRow } from '@/components/form/RadioRow';
 import { Section } from '@/components/form/Section';
 import { Banner } from '@/components/status/Banner';
-import type { SyncLocation } from '@/domain/sync/syncLocation';
+import { getServerHost, type SyncLocation } from '@/domain/sync/syncLocation';
 import { t } from '@/i18n';
 import { joinDetails } from '@/i18n/format';
 import type { DirectoryPicker } from '../useDirectoryPicker';
@@ -24,7 +24,7 @@ export function LocationSection({ location, directoryPicker, onWebDavPress }: Lo
     const directoryCaption = location?.kind === 'directory' ? location.name : DIRECTORY_HINT;
     const webDavCaption =
         location?.kind === 'webDav'
-            ? joinDetails(location.username, location.url)
+            ? joinDetails(location.username, getServerHost(location))
             : t('sync.location.webDavHint');
     return (
         <>

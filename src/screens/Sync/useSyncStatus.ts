@@ -1,5 +1,5 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { useEffect, useState } from 'react';
+import { useCurrentTime } from '@/components/useCurrentTime';
 import { t } from '@/i18n';
 import { useAppSelector } from '@/store/hooks';
 import {
@@ -29,12 +29,7 @@ export function useSyncStatus(): SyncStatusDescription {
     const status = useAppSelector(selectSyncStatus);
     const pendingCount = useAppSelector((state) => (status === 'waiting' ? selectPendingCount(state) : 0));
     const lastSyncedAt = useAppSelector(selectLastSyncedAt);
-    const [nowMs, setNowMs] = useState(Date.now);
-
-    useEffect(() => {
-        const timer = setInterval(() => setNowMs(Date.now()), MINUTE_MS);
-        return () => clearInterval(timer);
-    }, []);
+    const nowMs = useCurrentTime(MINUTE_MS);
 
     const lastSyncedText = lastSyncedAt === null ? null : formatElapsedTime(lastSyncedAt, nowMs);
     const title = t(`sync.status.${status}`, { pendingCount, time: lastSyncedText ?? '' });

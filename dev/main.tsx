@@ -6,11 +6,13 @@ import { createPreview } from './preview/createPreview';
 import { launchScenario } from './preview/launchScenario';
 import { DevPanel } from './preview/panel/DevPanel';
 import { PhoneFrame } from './preview/PhoneFrame';
+import { suppressClickAfterDrag } from './preview/suppressClickAfterDrag';
 
 const NATIVE_VIEWS = { TimePicker: FakeTimePicker };
 
 async function startPreview(): Promise<void> {
     completeReactNativeWeb();
+    suppressClickAfterDrag();
     const preview = await createPreview();
     await launchScenario(preview);
 

@@ -1,5 +1,4 @@
 import { hashText } from '@/domain/text/hashText';
-import type { AppStore } from '@/store/createStore';
 import { selectIsLibrarySettled } from '@/store/library/selectors';
 import { appLaunched } from '@/store/lifecycle/actions';
 import { COVER_URLS } from '../demo/covers';
@@ -14,6 +13,7 @@ import type { FakeSong } from '../fakes/createFakeMusicLibrary';
 import type { Preview } from './createPreview';
 import { prepareNotifications } from './previewNotifications';
 import { getPreviewOption } from './previewOptions';
+import { waitForStoreState } from './waitForStoreState';
 
 const LARGE_SONG_COUNT = 50_000;
 
@@ -24,17 +24,6 @@ function createLargeLibrary(): FakeSong[] {
         url: getDemoAudioUrl(song.title, song.durationMs),
         artworkUrl: coverUrls[hashText(song.album) % (coverUrls.length + 1)],
     }));
-}
-
-function waitForLibrary(store: AppStore): Promise<void> {
-    return new Promise((resolve) => {
-        const unsubscribe = store.subscribe(() => {
-            if (selectIsLibrarySettled(store.getState())) {
-                unsubscribe();
-                resolve();
-            }
-        });
-    });
 }
 
 /** Fills the fake library and launches the app. A scenario's first launch also adds what a user would have made. */
@@ -53,7 +42,7 @@ export async function launchScenario(preview: Preview): Promise<void> {
     store.dispatch(appLaunched());
 
     if (isFirstLaunch && scenario !== 'empty') {
-        await waitForLibrary(store);
+        await waitForStoreState(store, selectIsLibrarySettled);
         seedDemoRatings(preview);
         seedDemoQueue(preview);
         await seedDemoFiles(preview);

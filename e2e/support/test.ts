@@ -8,6 +8,8 @@ const LIBRARY_WARNINGS = [
     /"shadow\*" style props are deprecated/,
     /^Failed to parse audio contentType/,
     /^could not find scrollable ref/,
+    // The browser player sends a HEAD request to the blob URL of an imported file.
+    /ERR_METHOD_NOT_SUPPORTED/,
 ];
 
 export interface PreviewDriver {

@@ -13,6 +13,8 @@ import { SectionRow } from './Section';
 export interface ListRowContentProps {
     title: string;
     icon?: LucideIcon;
+    /** Replaces `icon`. */
+    leading?: ReactNode;
     caption?: string;
     captionColor?: ColorName;
     /** The current value, shown at the end of the row. */
@@ -39,6 +41,7 @@ export function Chevron() {
 export function ListRowContent({
     title,
     icon,
+    leading,
     caption,
     captionColor,
     value,
@@ -47,6 +50,7 @@ export function ListRowContent({
 }: ListRowContentProps) {
     return (
         <SectionRow>
+            {leading}
             {icon && <Icon icon={icon} size={21} color={color ?? 'secondaryText'} strokeWidth={1.6} />}
             <Texts $gap={1}>
                 <BodyText $color={color}>{title}</BodyText>
@@ -66,6 +70,7 @@ export function ListRowContent({
 export function ListRow({
     title,
     icon,
+    leading,
     caption,
     captionColor,
     value,
@@ -79,7 +84,7 @@ export function ListRow({
             aria-valuetext={joinDetails(value, caption) || undefined}
             {...touchableProps}
         >
-            <ListRowContent {...{ title, icon, caption, captionColor, value, color, accessory }} />
+            <ListRowContent {...{ title, icon, leading, caption, captionColor, value, color, accessory }} />
         </Touchable>
     );
 }

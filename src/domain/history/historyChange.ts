@@ -1,4 +1,11 @@
-import type { FieldVersion, Love, Rating, RatingChange, RatingValues } from '../ratings/rating';
+import {
+    getVisibleLove,
+    type FieldVersion,
+    type Love,
+    type Rating,
+    type RatingChange,
+    type RatingValues,
+} from '../ratings/rating';
 
 /** A number is a value of `stars`, and a string a value of `love`. */
 export type FieldValue = number | Love;
@@ -44,4 +51,13 @@ export function listHistoryChanges(ratingChanges: readonly RatingChange[]): Hist
 /** Tells whether the field of `change` has been set again since. */
 export function isSuperseded(change: HistoryChange, shown: Rating): boolean {
     return getFieldVersion(shown, change.current).updatedAt !== change.updatedAt;
+}
+
+export function getVisibleValue(value: FieldValue, isSyncEnabled: boolean): FieldValue {
+    return typeof value === 'number' ? value : getVisibleLove(value, isSyncEnabled);
+}
+
+/** With sync off, setting or clearing a dislike shows no difference. */
+export function isChangeVisible({ previous, current }: HistoryChange, isSyncEnabled: boolean): boolean {
+    return getVisibleValue(previous, isSyncEnabled) !== getVisibleValue(current, isSyncEnabled);
 }

@@ -18,6 +18,7 @@ export const history = {
     transition: 'From %{previous} to %{current}',
     revert: {
         title: 'Revert',
+        question: { one: 'Revert this change?', other: 'Revert %{count} changes?' },
         batchMessage: 'Reverting keeps any rating that you have changed since.',
         moreChanges: 'and %{count} more',
         deletedFile: 'Deleted file',
@@ -36,6 +37,7 @@ export const history = {
         distribution: 'Stars',
         bestArtists: 'Best-rated artists',
         bestAlbums: 'Best-rated albums',
+        rankingRule: 'Artists and albums are ranked once %{count} of their tracks are rated.',
         groupDetails: '%{ratedCount} of %{count} rated',
         empty: {
             title: 'No music yet',

@@ -26,7 +26,7 @@ export function historyReducer(state = EMPTY_HISTORY, action: UnknownAction): Hi
         return state;
     }
     // A single change can be delivered long after its tap, and is listed under the time of that tap.
-    const hasOwnTime = changes.length === 1 && !isInitialVersion(firstChange);
+    const hasOwnTime = ratingChanges.length === 1 && !isInitialVersion(firstChange);
     const changedAt = hasOwnTime ? Math.min(firstChange.updatedAt, appliedAt) : appliedAt;
     const entry = {
         id: batchId,

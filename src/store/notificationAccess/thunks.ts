@@ -4,8 +4,10 @@ import type { AppThunk } from '../types';
 import type { NotificationProblem } from './slice';
 
 export function requestNotificationPermission(): AppThunk<Promise<NotificationAccess>> {
-    return async (dispatch, _getState, { notifications }) => {
-        await notifications.requestPermission();
+    return async (dispatch, _getState, { notifications, logger }) => {
+        await notifications
+            .requestPermission()
+            .catch((error) => logger.warn('Requesting the notification permission failed', error));
         dispatch(triggerRegistrationRequested());
         return notifications.getAccess();
     };

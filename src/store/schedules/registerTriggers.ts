@@ -56,8 +56,12 @@ export function registerTriggers(): AppThunk<Promise<void>> {
         try {
             const access = await notifications.getAccess();
             dispatch(notificationAccessChanged(access));
-            const schedules = access.permission === 'granted' ? selectEnabledSchedules(getState()) : [];
-            await replaceTriggers(notifications, schedules, access.allowsExactAlarms);
+            // Also without the permission: the user can grant it in the system's settings while the app is closed.
+            await replaceTriggers(
+                notifications,
+                selectEnabledSchedules(getState()),
+                access.allowsExactAlarms,
+            );
             dispatch(notificationAccessChanged({ hasRegistrationFailed: false }));
         } catch (error) {
             logger.warn('Registering notification triggers failed', error);

@@ -1,6 +1,6 @@
 import type { FakeServices } from '@dev/fakes/createFakeServices';
 import { advanceMinutes, launchWithSchedule, saveTestSchedule } from '@dev/testing/schedules';
-import { createTestTrack } from '@dev/testing/tracks';
+import { createTestTrack, getTrackByTitle } from '@dev/testing/tracks';
 import { createPlaylistTarget, createTrackTarget } from '@/domain/schedules/scheduleTarget';
 import type { SmartPlaylist } from '@/domain/smartPlaylists/smartPlaylist';
 import { TEMPLATES } from '@/domain/smartPlaylists/templates';
@@ -8,6 +8,7 @@ import type { AppStore } from '../createStore';
 import { importedTrackDeleted, importedTracksStored } from '../importedTracks/slice';
 import { selectLibraryPlaylists } from '../library/selectors';
 import { selectNotice } from '../notice/slice';
+import { setStars } from '../ratings/tapThunks';
 import { smartPlaylistDeleted, smartPlaylistStored } from '../smartPlaylists/slice';
 import { selectSchedule } from './slice';
 
@@ -102,6 +103,20 @@ test('an empty smart playlist gives a notice and stays scheduled', async () => {
         'Your schedule found nothing to play in “Top Rated”',
     );
     expect(getSchedule(store)?.enabled).toBe(true);
+});
+
+test('a smart playlist that plays from a cold start includes tracks with linked ratings', async () => {
+    const { device, store, musicLibrary, notifications, player } = await launchWithSmartSchedule();
+    store.dispatch(setStars(getTrackByTitle(store, 'Glaze'), 5));
+    await advanceMinutes(1);
+    device.killApp();
+    musicLibrary.setSongs([{ title: 'Glaze', persistentId: 'B000000000000001' }]);
+    await advanceMinutes(5);
+
+    notifications.pressNotification();
+    await device.launchApp();
+
+    expect(player.state.currentItem?.title).toBe('Glaze');
 });
 
 test('the notification follows a renamed target', async () => {

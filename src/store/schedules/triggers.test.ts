@@ -80,6 +80,35 @@ test("Android's time-zone event moves the triggers of an app in the background",
     expect(notifications.getPendingTriggers()[0]?.fireAt).toBe(Date.parse('2027-01-11T07:00-05:00'));
 });
 
+test('a time-zone event that starts the closed app ends only after the triggers have moved', async () => {
+    const { device, appLifecycle, notifications } = await launchWithSchedule('android');
+    device.killApp();
+    appLifecycle.setForeground(false);
+    notifications.setTimeZone('America/New_York');
+    const setEventHandler = jest.spyOn(notifications, 'setEventHandler');
+
+    const launch = device.launchApp();
+    const [handleEvent] = setEventHandler.mock.lastCall ?? [];
+    const triggersAtTaskEnd = handleEvent?.({ type: 'timeZoneChanged' }).then(
+        notifications.getPendingTriggers,
+    );
+    await launch;
+
+    expect((await triggersAtTaskEnd)?.[0]?.fireAt).toBe(Date.parse('2027-01-11T07:00-05:00'));
+});
+
+test('a permission that is granted while the app is closed takes effect', async () => {
+    const { device, notifications } = await launchWithSchedule('android');
+    notifications.state.permission = 'denied';
+    await device.launchApp();
+    device.killApp();
+
+    notifications.state.permission = 'granted';
+    await advanceMinutes(2);
+
+    expect(notifications.state.shownNotifications).toHaveLength(1);
+});
+
 test('editing the time replaces the triggers', async () => {
     const { store, notifications } = await launchWithSchedule();
 

@@ -1,35 +1,33 @@
-import { createPlaylistTarget, type ScheduleTarget } from '@/domain/schedules/scheduleTarget';
+import { createId } from '@/domain/ids/createId';
+import {
+    createPlaylistTarget,
+    createTrackTarget,
+    type ScheduleTarget,
+} from '@/domain/schedules/scheduleTarget';
 import { selectPlaylistSummaries } from '@/store/playlists/selectors';
 import { saveSchedule } from '@/store/schedules/saveSchedule';
+import { selectAllTracks } from '@/store/tracks/selectors';
 import type { Preview } from '../preview/createPreview';
 
-/** No playlist has the last name, so that schedule shows the warning for a missing target. */
-const DEMO_SCHEDULES = [
-    {
-        id: 'weekdays',
-        time: '07:15',
-        days: [1, 2, 3, 4, 5],
-        targetName: 'Night Drive',
-        shuffle: true,
-        enabled: true,
-    },
-    {
-        id: 'weekend',
-        time: '10:00',
-        days: [0, 6],
-        targetName: 'Slow Mornings',
-        shuffle: false,
-        enabled: true,
-    },
-    { id: 'dinner', time: '18:30', days: [3], targetName: 'Dinner Party', shuffle: false, enabled: false },
-];
+const MISSING_TARGET: ScheduleTarget = {
+    targetType: 'playlist',
+    targetId: 'deleted',
+    targetName: 'Dinner Party',
+};
 
 export async function seedDemoSchedules({ store }: Preview): Promise<void> {
-    for (const { targetName, ...fields } of DEMO_SCHEDULES) {
-        const playlist = selectPlaylistSummaries(store.getState()).find(({ name }) => name === targetName);
-        const missingTarget: ScheduleTarget = { targetType: 'playlist', targetId: 'deleted', targetName };
-        store.dispatch(
-            saveSchedule({ ...fields, ...(playlist ? createPlaylistTarget(playlist) : missingTarget) }),
-        );
+    const [playlistTarget] = selectPlaylistSummaries(store.getState())
+        .filter(({ name }) => name === 'Top Rated')
+        .map(createPlaylistTarget);
+    const [trackTarget] = selectAllTracks(store.getState()).slice(0, 1).map(createTrackTarget);
+    const schedules = [
+        { time: '07:15', days: [1, 2, 3, 4, 5], target: playlistTarget, shuffle: true, enabled: true },
+        { time: '10:00', days: [0, 6], target: trackTarget, shuffle: false, enabled: true },
+        { time: '18:30', days: [3], target: MISSING_TARGET, shuffle: false, enabled: false },
+    ];
+    for (const { target, ...fields } of schedules) {
+        if (target) {
+            store.dispatch(saveSchedule({ id: createId(), ...fields, ...target }));
+        }
     }
 }

@@ -22,9 +22,9 @@ defineScreenshots('schedules and their warnings', async (app, captureScreen) => 
     await captureScreen('schedule-picker');
     await app.phone.getByRole('searchbox').fill('qqqq');
     await captureScreen('schedule-picker-no-results');
-    await app.phone.getByRole('searchbox').fill('night');
+    await app.phone.getByRole('searchbox').fill('harbor');
     await captureScreen('schedule-picker-search');
-    await app.phone.getByRole('radio', { name: 'Night Drive', exact: true }).first().click();
+    await app.phone.getByRole('radio', { name: 'Afterglow Avenue' }).click();
     await app.phone.getByRole('checkbox', { name: 'Wednesday' }).click();
     await captureScreen('schedule-editor-no-days');
 });

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import styled from 'styled-components/native';
-import { Artwork, ArtworkFrame, THUMBNAIL_SIZE } from '@/components/artwork/Artwork';
+import { Artwork } from '@/components/artwork/Artwork';
 import { Touchable } from '@/components/buttons/Touchable';
 import { Icon } from '@/components/Icon';
 import { Fill } from '@/components/Layout';
@@ -15,6 +15,7 @@ import {
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
 import { formatArtistAndAlbum } from '@/i18n/formatArtistAndAlbum';
+import { IconTile } from '@/screens/Library/components/LinkRow';
 import { PAGE_MARGIN } from '@/theme';
 import { TARGET_ICONS } from './targetIcons';
 
@@ -49,9 +50,7 @@ export function TargetOption({
             onPress={() => onSelect(target)}
         >
             {isPlaylist ? (
-                <ArtworkFrame $size={THUMBNAIL_SIZE}>
-                    <Icon icon={TARGET_ICONS[target.targetType]} color="secondaryText" />
-                </ArtworkFrame>
+                <IconTile icon={TARGET_ICONS[target.targetType]} isAccented={item.kind === 'smart'} />
             ) : (
                 <Artwork track={item} />
             )}

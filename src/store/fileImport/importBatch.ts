@@ -99,8 +99,8 @@ function attachLrcFiles(
 /** Imports one pick. Its .lrc files come last, so that they can pair with its audio. */
 export function importBatch(files: readonly ExternalFile[]): AppThunk<Promise<void>> {
     return async (dispatch) => {
-        const lrcFiles = files.filter(({ name }) => hasExtension(name, 'lrc'));
-        const audioFiles = files.filter(({ name }) => !hasExtension(name, 'lrc'));
+        const lrcFiles = files.filter(({ name }) => hasExtension(name, '.lrc'));
+        const audioFiles = files.filter(({ name }) => !hasExtension(name, '.lrc'));
         const pickedTracks = await dispatch(importAudioFiles(audioFiles));
         if (lrcFiles.length > 0) {
             await dispatch(attachLrcFiles(lrcFiles, pickedTracks));

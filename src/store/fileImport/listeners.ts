@@ -1,5 +1,6 @@
 import { createTaskQueue } from '@/domain/async/createTaskQueue';
 import { hasExtension } from '@/domain/files/fileNames';
+import { SHARE_FILE_EXTENSION } from '@/domain/sharing/payloadFormat';
 import { importedTrackDeleted } from '../importedTracks/slice';
 import { appStarted, externalFileOpened } from '../lifecycle/actions';
 import { selectHasStarted } from '../lifecycle/slice';
@@ -42,7 +43,7 @@ export function addFileImportListeners(startListening: StartListening): void {
         actionCreator: externalFileOpened,
         effect: ({ payload: file }, { dispatch }) => {
             // A .starling file holds shared ratings, which Import Share opens.
-            if (!hasExtension(file.name, 'starling')) {
+            if (!hasExtension(file.name, SHARE_FILE_EXTENSION)) {
                 dispatch(shouldShowFilesChanged(true));
                 dispatch(filesQueued([file]));
             }

@@ -16,7 +16,7 @@ import { ShareError } from './ShareError';
 
 /** The bytes that are read, inflated and parsed between two turns of the event loop. */
 const READ_STEP_BYTE_COUNT = 256 * 1024;
-const INFLATE_STEP_BYTE_COUNT = 8 * 1024;
+const INFLATE_STEP_BYTE_COUNT = 4 * 1024;
 const PARSE_STEP_BYTE_COUNT = 48 * 1024;
 
 const LINE_FEED = 0x0a;

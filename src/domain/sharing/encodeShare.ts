@@ -5,7 +5,10 @@ import { encodeText } from '../text/encodeText';
 import { assertWithinLimit, encodeHeader, INITIAL_CHECKSUM, updateChecksum } from './payloadFormat';
 import { LOVE_VALUES, type Share, type SharedItem } from './share';
 
-const ITEMS_PER_CHUNK = 500;
+const ITEMS_PER_CHUNK = 250;
+
+/** On Hermes, the default level 6 takes twice as long for a result 4% smaller. */
+const COMPRESSION_LEVEL = 2;
 
 function encodeItem({ title, artist, stars, love }: SharedItem): unknown {
     return [title, artist, stars, LOVE_VALUES.indexOf(love)];
@@ -14,7 +17,7 @@ function encodeItem({ title, artist, stars, love }: SharedItem): unknown {
 /** Returns the payload of a link or share file. Rejects with a `ShareError` if it exceeds the size limit. */
 export async function encodeShare({ label, items }: Share): Promise<Uint8Array> {
     const compressedChunks: Uint8Array[] = [];
-    const deflater = new Deflate((chunk) => compressedChunks.push(chunk));
+    const deflater = new Deflate({ level: COMPRESSION_LEVEL }, (chunk) => compressedChunks.push(chunk));
     let checksum = INITIAL_CHECKSUM;
     let bodyByteCount = 0;
 

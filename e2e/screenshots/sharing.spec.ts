@@ -14,12 +14,20 @@ defineScreenshots('sharing: Share Ratings', async (app, captureScreen) => {
     await app.tapButton('Message');
     await captureScreen('share-message');
     await app.tapButton('Close');
-    await app.tapButton('Copy text');
-    await captureScreen('share-contents');
     await app.tapButton('What to share');
     await captureScreen('share-scope');
     await app.phone.getByRole('radio', { name: 'One track' }).click();
     await captureScreen('share-one-track');
+});
+
+defineScreenshots('sharing: a list too long for the QR code', async (app, captureScreen) => {
+    await app.openApp({ scenario: 'large' });
+    await app.tapButton('Settings');
+    await app.tapButton('Share Ratings');
+    await app.phone.getByTestId('share-card').waitFor();
+    await captureScreen('share-long');
+    await app.phone.getByText('Nothing else is sent.').scrollIntoViewIfNeeded();
+    await captureScreen('share-long-contents');
 });
 
 defineScreenshots('sharing: Import Share and the shared list', async (app, captureScreen) => {
@@ -34,8 +42,8 @@ defineScreenshots('sharing: Import Share and the shared list', async (app, captu
     await captureScreen('import-share-saved');
     await app.tapButton('Open list');
     await captureScreen('shared-list');
-    await app.tapButton('Delete list');
-    await captureScreen('shared-list-delete');
+    await app.tapButton('More');
+    await captureScreen('shared-list-menu');
 });
 
 defineScreenshots('sharing: empty and error states', async (app, captureScreen) => {
@@ -50,4 +58,7 @@ defineScreenshots('sharing: empty and error states', async (app, captureScreen) 
     await captureScreen('import-share-error');
     await app.pickFiles('Choose file', ['formats/share-v1.starling']);
     await captureScreen('import-share-none-found');
+    await app.tapButton('Save to Playlists');
+    await app.tapButton('Open list');
+    await captureScreen('shared-list-none-found');
 });

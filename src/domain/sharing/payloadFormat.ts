@@ -9,7 +9,7 @@ export const HEADER_BYTE_COUNT = 9;
 const FORMAT_VERSION = 1;
 
 export const MAX_SHARE_BYTE_COUNT = 16 * 1024 * 1024;
-export const SHARE_FILE_EXTENSION = '.starling';
+export const SHARE_FILE_EXTENSION = 'starling';
 
 export const INITIAL_CHECKSUM = 0x811c9dc5;
 

@@ -101,7 +101,8 @@ export const sharing = {
         comparing: 'Comparing with your music…',
         sender: 'Them',
         recipient: 'You',
-        notFound: 'Not found in your music',
+        notFound: 'No match found',
+        noTracks: 'There are none.',
         showAll: 'Show all',
         noneFound: 'None of these tracks were found in your music.',
         agreement: {
@@ -120,8 +121,5 @@ export const sharing = {
     list: {
         name: 'Shared from %{label}',
         received: 'Received %{date}',
-        delete: 'Delete list',
-        deleteTitle: 'Delete this list?',
-        deleteMessage: 'Your music and your own ratings stay as they are.',
     },
 };

@@ -8,6 +8,7 @@ import { getTrackByTitle, playAllTracks } from '@dev/testing/tracks';
 import { decodeShare } from '@/domain/sharing/decodeShare';
 import type { SharedItem } from '@/domain/sharing/share';
 import { readShareLink } from '@/domain/sharing/shareLink';
+import { playlistStored } from '@/store/playlists/slice';
 import { editRatings } from '@/store/ratings/thunks';
 
 const GLAZE = createSharedItem({ title: 'Glaze', stars: 2 });
@@ -18,13 +19,16 @@ const CANOPY = createSharedItem({ title: 'Canopy', stars: 5, love: 'love' });
 async function openShareRatings(items: SharedItem[] = [GLAZE, LICHEN, CANOPY]) {
     const phone = createTestPhone();
     phone.services.musicLibrary.setSongs(items.map(({ title }) => ({ title })));
-    phone.services.musicLibrary.setPlaylists([{ name: 'Road Trip', songIndexes: [0, 1] }]);
     const store = await renderApp(phone);
     const edits = items.map(({ title, stars, love }) => ({
         target: getTrackByTitle(store, title),
         values: { stars, love },
     }));
+    const trackIds = edits.slice(0, 2).map(({ target }) => target.id);
     await runEvent(() => {
+        store.dispatch(
+            playlistStored({ playlist: { id: 'trip', name: 'Road Trip', createdAt: 0 }, trackIds }),
+        );
         store.dispatch(editRatings(edits));
         playAllTracks(store);
     });
@@ -55,6 +59,17 @@ describe('the scope', () => {
         await openShareRatings();
 
         await chooseScope('One track');
+
+        expect((await decodeQrCode()).items).toEqual([GLAZE]);
+    });
+
+    test('is the current track when opened from Now Playing', async () => {
+        await openShareRatings();
+        await pressButton('Back');
+        await pressButton('Back');
+
+        await pressButton('More');
+        await pressButton('Share ratings');
 
         expect((await decodeQrCode()).items).toEqual([GLAZE]);
     });

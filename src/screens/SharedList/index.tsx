@@ -1,86 +1,62 @@
 import { format } from 'date-fns/format';
-import Play from 'lucide-react-native/icons/play';
-import Trash from 'lucide-react-native/icons/trash';
-import { Button } from '@/components/buttons/Button';
-import { IconButton } from '@/components/buttons/IconButton';
+import { useMemo } from 'react';
 import { NavigationBar } from '@/components/screen/NavigationBar';
 import { Screen } from '@/components/screen/Screen';
-import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
-import { useOpenSheet } from '@/components/sheets/SheetProvider';
 import { LoadingState } from '@/components/status/LoadingState';
-import { Caption, Title } from '@/components/Typography';
 import { listMatchedTracks } from '@/domain/sharing/compareShare';
 import { t } from '@/i18n';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { playTracks } from '@/store/queue/thunks';
+import { joinDetails } from '@/i18n/format';
+import { useAppSelector } from '@/store/hooks';
 import { selectSharedListHeader, selectSharedListItems } from '@/store/sharedLists/selectors';
-import { sharedListDeleted } from '@/store/sharedLists/slice';
-import { useTabNavigation } from '../Library/routes';
+import { sharedListDeleted, type SharedListHeader } from '@/store/sharedLists/slice';
+import { CollectionHeader } from '../Library/collection/CollectionHeader';
+import { MissingPage } from '../Library/collection/MissingPage';
+import { MenuButton } from '../Library/components/MenuButton';
+import { useDeleteAction } from '../Library/PlaylistPage/playlistActions';
 import { TAB_LIST_PROPS } from '../Library/tabListProps';
+import { useAddActions } from '../sheets/TrackActionsSheet/useAddActions';
 import { ComparisonList } from './components/ComparisonList';
+import { ShareHeader } from './components/ShareHeader';
 import { useShareComparison } from './useShareComparison';
 
-function DeleteButton({ sharedListId }: { sharedListId: string }) {
-    const dispatch = useAppDispatch();
-    const navigation = useTabNavigation();
-    const openSheet = useOpenSheet();
-
-    function deleteList() {
-        navigation.goBack();
-        dispatch(sharedListDeleted(sharedListId));
-    }
-
-    function confirmDeletion() {
-        openSheet(
-            <ConfirmSheet
-                title={t('sharing.list.deleteTitle')}
-                message={t('sharing.list.deleteMessage')}
-                confirmTitle={t('common.delete')}
-                onConfirm={deleteList}
-            />,
-        );
-    }
-
-    return <IconButton icon={Trash} label={t('sharing.list.delete')} onPress={confirmDeletion} />;
-}
-
-export function SharedListPage({ sharedListId }: { sharedListId: string }) {
-    const dispatch = useAppDispatch();
-    const list = useAppSelector((state) => selectSharedListHeader(state, sharedListId));
-    const comparison = useShareComparison(
-        useAppSelector((state) => selectSharedListItems(state, sharedListId)),
+function SharedListDetails({ id, label, receivedAt }: SharedListHeader) {
+    const items = useAppSelector((state) => selectSharedListItems(state, id));
+    const comparison = useShareComparison(items);
+    const matches = comparison?.all;
+    const tracks = useMemo(() => listMatchedTracks(matches ?? []), [matches]);
+    const title = t('sharing.list.name', { label });
+    const subtitle = joinDetails(
+        t('sharing.trackCount', { count: items.length }),
+        t('sharing.list.received', { date: format(receivedAt, 'PP') }),
     );
-    const name = t('sharing.list.name', { label: list?.label ?? '' });
+    const addActions = useAddActions(tracks);
+    const deleteAction = useDeleteAction(title, sharedListDeleted(id));
+    const hasTracks = tracks.length > 0;
+    const header = hasTracks ? (
+        <CollectionHeader title={title} subtitle={subtitle} tracks={tracks} />
+    ) : (
+        <ShareHeader title={title} subtitle={subtitle} />
+    );
+    const actions = hasTracks ? [...addActions, deleteAction] : [deleteAction];
+
     return (
         <Screen>
-            <NavigationBar right={list && <DeleteButton sharedListId={sharedListId} />} />
-            {list && !comparison && <LoadingState message={t('sharing.comparison.comparing')} />}
-            {list && comparison && (
+            <NavigationBar right={<MenuButton title={title} actions={actions} />} />
+            {comparison ? (
                 <ComparisonList
                     {...TAB_LIST_PROPS}
                     comparison={comparison}
-                    sourceName={name}
-                    header={
-                        <>
-                            <Title role="heading" $isCentered>
-                                {name}
-                            </Title>
-                            <Caption $isCentered>
-                                {t('sharing.list.received', { date: format(list.receivedAt, 'PP') })}
-                            </Caption>
-                            <Button
-                                icon={Play}
-                                title={t('player.play')}
-                                onPress={() =>
-                                    dispatch(
-                                        playTracks(listMatchedTracks(comparison.found), { sourceName: name }),
-                                    )
-                                }
-                            />
-                        </>
-                    }
+                    sourceName={title}
+                    header={header}
                 />
+            ) : (
+                <LoadingState message={t('sharing.comparison.comparing')} />
             )}
         </Screen>
     );
+}
+
+export function SharedListPage({ sharedListId }: { sharedListId: string }) {
+    const list = useAppSelector((state) => selectSharedListHeader(state, sharedListId));
+    return list ? <SharedListDetails key={list.id} {...list} /> : <MissingPage />;
 }

@@ -1,3 +1,4 @@
+import { hasExtension } from '@/domain/files/fileNames';
 import { SHARE_FILE_EXTENSION } from '@/domain/sharing/payloadFormat';
 import { containsShareLink } from '@/domain/sharing/shareLink';
 import { appStarted, externalFileOpened, linkOpened } from '../lifecycle/actions';
@@ -24,7 +25,7 @@ export function addIncomingShareListeners(startListening: StartListening): void 
     startListening({
         actionCreator: externalFileOpened,
         effect: ({ payload: file }, { dispatch }) => {
-            if (file.name.toLowerCase().endsWith(SHARE_FILE_EXTENSION)) {
+            if (hasExtension(file.name, SHARE_FILE_EXTENSION)) {
                 dispatch(shareReceived({ file }));
             }
         },

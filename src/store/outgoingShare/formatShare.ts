@@ -3,7 +3,7 @@ import type { SharedItem } from '@/domain/sharing/share';
 import { t } from '@/i18n';
 import { needsShareFile, type ShareDraft } from './shareDraft';
 
-/** All but letters and digits in ASCII, and emoji. Other scripts are safe in a path and in a URL. */
+/** ASCII punctuation, control characters and emoji. Letters of any script are safe in a path and in a URL. */
 const UNSAFE_FILE_NAME_CHARACTERS = /[^\w\u00c0-\ud7ff]+/g;
 
 function formatItem({ title, artist, stars, love }: SharedItem): string {
@@ -31,5 +31,5 @@ export function formatShareMessage(draft: ShareDraft): string {
 
 export function formatFileName(label: string, extension: string): string {
     const baseName = label.replace(/'/g, '').replace(UNSAFE_FILE_NAME_CHARACTERS, ' ').trim();
-    return (baseName || t('sharing.send.fileName')) + extension;
+    return `${baseName || t('sharing.send.fileName')}.${extension}`;
 }

@@ -55,7 +55,7 @@ async function writeInSteps(fileSystem: FileSystem, path: string, bytes: Uint8Ar
 /** Opens the share sheet with a picture of `cardView`, the message and, for a long list, the share file. */
 export function sendShare(draft: ShareDraft, cardView: CapturableView): AppThunk<Promise<void>> {
     return async (dispatch, _getState, { fileSystem, logger, shareSheet, viewCapture }) => {
-        const cardFile = describeFile(draft.label, '.png', 'image/png');
+        const cardFile = describeFile(draft.label, 'png', 'image/png');
         const shareFile = describeFile(draft.label, SHARE_FILE_EXTENSION, 'application/octet-stream');
         const files = needsShareFile(draft) ? [cardFile, shareFile] : [cardFile];
         try {

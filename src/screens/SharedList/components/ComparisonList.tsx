@@ -3,13 +3,14 @@ import { useState, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { TextButton } from '@/components/buttons/TextButton';
 import { Fill, Row } from '@/components/Layout';
-import { StrongCaption } from '@/components/Typography';
+import { BodyText, StrongCaption } from '@/components/Typography';
 import { listMatchedTracks, type ItemMatch, type ShareComparison } from '@/domain/sharing/compareShare';
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
 import { useAppDispatch } from '@/store/hooks';
 import { playTracks } from '@/store/queue/thunks';
 import { MIN_TOUCH_SIZE, PAGE_MARGIN } from '@/theme';
+import { FIXED_SCROLL_OFFSET } from '../../Library/tabListProps';
 import { ComparisonSummary, type FilterName } from './ComparisonSummary';
 import { FoundItemRow, MissingItemRow } from './ItemRows';
 
@@ -21,10 +22,27 @@ interface ComparisonListProps extends Partial<FlashListProps<ItemMatch>> {
     onPlay?: () => void;
 }
 
-const ListHeading = styled(Row)`
+const HeadingRow = styled(Row)`
     min-height: ${MIN_TOUCH_SIZE}px;
     padding: 0 4px 0 ${PAGE_MARGIN}px;
 `;
+
+const EmptyNote = styled(BodyText)`
+    padding: 0 ${PAGE_MARGIN}px;
+`;
+
+function FilterHeading({ name, onClear }: { name: FilterName | undefined; onClear: () => void }) {
+    return (
+        <HeadingRow>
+            <Fill>
+                <StrongCaption role="heading">
+                    {t(`sharing.comparison.headings.${name ?? 'all'}`)}
+                </StrongCaption>
+            </Fill>
+            {name && <TextButton title={t('sharing.comparison.showAll')} onPress={onClear} />}
+        </HeadingRow>
+    );
+}
 
 /** The items of a share beside the user's own ratings, below a summary that filters them. */
 export function ComparisonList({
@@ -53,6 +71,8 @@ export function ComparisonList({
         <FlashList
             {...listProps}
             data={matches}
+            maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+            ListEmptyComponent={<EmptyNote>{t('sharing.comparison.noTracks')}</EmptyNote>}
             getItemType={({ track }) => (track ? 'found' : 'missing')}
             renderItem={({ item: { item, track } }) =>
                 track ? (
@@ -69,19 +89,7 @@ export function ComparisonList({
                         activeFilter={filter?.name}
                         onToggleFilter={toggleFilter}
                     />
-                    <ListHeading>
-                        <Fill>
-                            <StrongCaption role="heading">
-                                {t(`sharing.comparison.headings.${filter?.name ?? 'all'}`)}
-                            </StrongCaption>
-                        </Fill>
-                        {filter && (
-                            <TextButton
-                                title={t('sharing.comparison.showAll')}
-                                onPress={() => setFilter(undefined)}
-                            />
-                        )}
-                    </ListHeading>
+                    <FilterHeading name={filter?.name} onClear={() => setFilter(undefined)} />
                 </>
             }
         />

@@ -25,7 +25,7 @@ interface FilterTileProps {
 }
 
 const Container = styled(Column)`
-    padding: 16px ${PAGE_MARGIN}px 4px;
+    padding: 4px ${PAGE_MARGIN}px;
 `;
 
 const Tile = styled(Touchable)<{ $isActive: boolean }>`
@@ -47,7 +47,6 @@ function FilterTile({ label, count, isActive, onPress }: FilterTileProps) {
             aria-label={label}
             aria-valuetext={formatCount(count)}
             aria-selected={isActive}
-            disabled={count === 0 && !isActive}
             $isActive={isActive}
             onPress={onPress}
         >

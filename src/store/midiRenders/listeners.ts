@@ -1,10 +1,13 @@
+import { getImportedTrackId } from '../fileImport/storedFiles';
+import { importedTrackDeleted } from '../importedTracks/slice';
 import { matchStateChange } from '../matchStateChange';
 import { selectIsTrackLoaded } from '../playback/slice';
 import { cueTrack } from '../playback/thunks';
 import { selectCurrentTrack } from '../queue/selectors';
 import { addBankPreviewListeners } from '../soundBankActivity/listeners';
-import { selectCurrentBank } from '../soundBanks/slice';
+import { selectCurrentBank, soundBankRemoved } from '../soundBanks/slice';
 import type { RootState, StartListening } from '../types';
+import { deleteRenders } from './renderCache';
 import { selectNextMidiTrack } from './selectors';
 import { renderMidiTrack } from './thunks';
 
@@ -15,6 +18,20 @@ function selectTrackToRenderAhead(state: RootState) {
 
 function selectCurrentBankId(state: RootState): string {
     return selectCurrentBank(state).id;
+}
+
+function addCacheCleanupListeners(startListening: StartListening): void {
+    startListening({
+        actionCreator: importedTrackDeleted,
+        effect: ({ payload: track }, { dispatch }) =>
+            dispatch(deleteRenders((key) => getImportedTrackId(key.contentHash) === track.id)),
+    });
+
+    startListening({
+        actionCreator: soundBankRemoved,
+        effect: ({ payload: bankId }, { dispatch }) =>
+            dispatch(deleteRenders((key) => key.bankId === bankId)),
+    });
 }
 
 export function addMidiRenderListeners(startListening: StartListening): void {
@@ -45,5 +62,6 @@ export function addMidiRenderListeners(startListening: StartListening): void {
         },
     });
 
+    addCacheCleanupListeners(startListening);
     addBankPreviewListeners(startListening);
 }

@@ -4,6 +4,7 @@ import { createMidiFile, readLoadedAudio, suspendRenders } from '@dev/testing/mi
 import { getTrackByTitle, playAllTracks } from '@dev/testing/tracks';
 import { RENDERED_BYTES_PER_MS } from '@/services/midiRenderer/MidiRenderer';
 import type { AppStore } from '../createStore';
+import { importedTrackDeleted } from '../importedTracks/slice';
 import { selectNotice } from '../notice/slice';
 import { pausePlayback } from '../playback/thunks';
 import { playTracks } from '../queue/thunks';
@@ -121,6 +122,17 @@ describe('the cache', () => {
         await Promise.all([store.dispatch(render), store.dispatch(render)]);
 
         expect(await listRenderNames(device)).toHaveLength(1);
+    });
+
+    test('deleting a track deletes its render, and no other', async () => {
+        const { device, store } = await launchWithMidiFiles('Etude', 'Fugue');
+        await playTitles(store, 'Etude', 'Fugue');
+        const [etudeName] = await listRenderNames(device);
+
+        store.dispatch(importedTrackDeleted(getTrackByTitle(store, 'Fugue')));
+        await jest.advanceTimersByTimeAsync(SETTLE_MS);
+
+        expect(await listRenderNames(device)).toEqual([etudeName]);
     });
 
     test('at 500 MB, the oldest render is deleted', async () => {

@@ -22,6 +22,37 @@ interface AudioRequest {
     reportProgress?: (fraction: number) => void;
 }
 
+interface RenderKey {
+    contentHash: string;
+    bankId: string;
+}
+
+function getRenderPath({ contentHash, bankId }: RenderKey): string {
+    return `${RENDER_DIRECTORY}/${contentHash}_${bankId}_v${RENDERER_VERSION}.wav`;
+}
+
+function parseRenderName(name: string): RenderKey {
+    const [contentHash = '', bankId = ''] = name.split('_');
+    return { contentHash, bankId };
+}
+
+function deleteRender(path: string): AppThunk<Promise<void>> {
+    return (dispatch, _getState, { fileSystem }) => {
+        dispatch(renderEvicted(path));
+        return fileSystem.deleteFile(path);
+    };
+}
+
+export function deleteRenders(isObsolete: (key: RenderKey) => boolean): AppThunk<Promise<void>> {
+    return async (dispatch, _getState, { fileSystem }) => {
+        for (const { name } of await fileSystem.listFiles(RENDER_DIRECTORY)) {
+            if (isObsolete(parseRenderName(name))) {
+                await dispatch(deleteRender(`${RENDER_DIRECTORY}/${name}`));
+            }
+        }
+    };
+}
+
 function selectIsAudioInUse(state: RootState, path: string): boolean {
     const tracks = [selectCurrentTrack(state), selectNextMidiTrack(state)];
     return tracks.some((track) => track && selectRenderedAudioPath(state, track) === path);
@@ -39,8 +70,7 @@ function evictRenders(addedByteCount: number): AppThunk<Promise<void>> {
         for (const { name, size } of files.sort((first, second) => first.modifiedAt - second.modifiedAt)) {
             const path = `${RENDER_DIRECTORY}/${name}`;
             if (availableByteCount < addedByteCount && !selectIsAudioInUse(getState(), path)) {
-                dispatch(renderEvicted(path));
-                await fileSystem.deleteFile(path);
+                await dispatch(deleteRender(path));
                 availableByteCount += size;
             }
         }
@@ -57,7 +87,7 @@ export function loadRenderedAudio({
 }: AudioRequest): AppThunk<Promise<string>> {
     return async (dispatch, _getState, { fileSystem, midiRenderer }) => {
         const contentHash = await fileSystem.hashFile(midiPath);
-        const path = `${RENDER_DIRECTORY}/${contentHash}-${bank.id}-v${RENDERER_VERSION}.wav`;
+        const path = getRenderPath({ contentHash, bankId: bank.id });
         if (await fileSystem.hasFile(path)) {
             return path;
         }

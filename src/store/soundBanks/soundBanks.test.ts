@@ -3,7 +3,7 @@ import { readFixture } from '@dev/testing/fixtures';
 import { createExternalFile, importFiles, setNextPick, type TestFile } from '@dev/testing/importFiles';
 import { createMidiFile } from '@dev/testing/midi';
 import { getTrackByTitle } from '@dev/testing/tracks';
-import { BUILT_IN_BANK } from '@/domain/midi/soundBank';
+import { BUILT_IN_BANK, type ImportedSoundBank } from '@/domain/midi/soundBank';
 import { selectNotice } from '../notice/slice';
 import { pausePlayback, resumePlayback, seekTo } from '../playback/thunks';
 import { enqueueTracks } from '../queue/thunks';
@@ -12,6 +12,7 @@ import { startBankPreview } from '../soundBankActivity/thunks';
 import type { AppThunk } from '../types';
 import { importSoundBank } from './importSoundBank';
 import { selectCurrentBank, selectImportedBanks } from './slice';
+import { deleteSoundBank } from './thunks';
 
 const SINE_BANK = 'midi/sine.sf2';
 
@@ -130,6 +131,19 @@ describe('changing the bank', () => {
             'sine is missing. Using the built-in sound bank.',
         );
     });
+});
+
+test('deleting a bank deletes its file and its renders', async () => {
+    const { store, runThunk, importBank, fileSystem } = await launchWithCuedMidi();
+    await importBank(SINE_BANK);
+    await runThunk(resumePlayback());
+    const bank = selectCurrentBank(store.getState()) as ImportedSoundBank;
+    const listBankPaths = () => fileSystem.listAllPaths().filter((path) => path.includes(bank.id));
+    expect(listBankPaths()).toHaveLength(2);
+
+    await runThunk(deleteSoundBank(bank));
+
+    expect(listBankPaths()).toEqual([]);
 });
 
 describe('previewing a bank', () => {

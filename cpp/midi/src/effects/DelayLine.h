@@ -3,7 +3,7 @@
 #include <algorithm>
 #include <vector>
 
-#include "audio/Block.h"
+#include "audio/AudioBlock.h"
 
 namespace starling {
 

@@ -1,6 +1,6 @@
 #pragma once
 
-#include "audio/Block.h"
+#include "audio/AudioBlock.h"
 
 namespace starling {
 

@@ -1,6 +1,6 @@
 #include "synth/Envelope.h"
 
-#include "audio/Block.h"
+#include "audio/AudioBlock.h"
 #include "synth/Units.h"
 
 namespace starling {

@@ -2,7 +2,7 @@
 
 #include <numbers>
 
-#include "audio/Block.h"
+#include "audio/AudioBlock.h"
 #include "synth/Units.h"
 
 namespace starling {

@@ -2,7 +2,7 @@
 
 #include <span>
 
-#include "audio/Block.h"
+#include "audio/AudioBlock.h"
 #include "synth/LowPassFilter.h"
 #include "synth/SamplePlayer.h"
 

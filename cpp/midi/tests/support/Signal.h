@@ -4,7 +4,7 @@
 #include <cmath>
 #include <vector>
 
-#include "audio/Block.h"
+#include "audio/AudioBlock.h"
 
 namespace starling {
 

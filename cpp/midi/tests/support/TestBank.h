@@ -6,7 +6,7 @@
 #include <utility>
 
 #include "Buffer.h"
-#include "audio/Block.h"
+#include "audio/AudioBlock.h"
 #include "bank/Modulator.h"
 
 namespace starling {

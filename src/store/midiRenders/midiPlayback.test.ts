@@ -92,14 +92,13 @@ describe('playback', () => {
         const { fileSystem, musicLibrary, player } = device.services;
         const { uri } = fileSystem.addExternalFile('Etude.mid', createMidiFile('Etude', 3).bytes);
         musicLibrary.setSongs([{ title: 'Etude', fileExtension: 'mid', url: uri, durationMs: 0 }]);
+        const store = await device.launchApp();
 
-        playAllTracks(await device.launchApp());
+        playAllTracks(store);
         await jest.advanceTimersByTimeAsync(SETTLE_MS);
 
-        expect(player.state.currentItem).toMatchObject({
-            url: expect.stringMatching(/\.wav$/),
-            durationMs: 3000,
-        });
+        expect(player.state.currentItem?.url).toMatch(/\.wav$/);
+        expect(getTrackByTitle(store, 'Etude').durationMs).toBe(3000);
     });
 });
 

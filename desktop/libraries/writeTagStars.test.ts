@@ -1,4 +1,4 @@
-import { linkSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { linkSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseFile } from 'music-metadata/node';
 import { copyAudioFixture, setUpTemporaryDirectories } from '@dev/testing/desktop';
@@ -108,4 +108,12 @@ test('a file with another hard link is refused', async () => {
     linkSync(filePath, `${filePath}.link`);
 
     await expect(writeTagStars(filePath, 4, 100)).rejects.toThrow('2 hard links');
+});
+
+test('a file with an ID3v2.2 tag is refused', async () => {
+    const filePath = copyFixture('no_tags.mp3');
+    const tagWithTitle = Buffer.from('ID3\x02\0\0\0\0\0\x09TT2\0\0\x03\0Hi');
+    writeFileSync(filePath, Buffer.concat([tagWithTitle, readFileSync(filePath)]));
+
+    await expect(writeTagStars(filePath, 4, 100)).rejects.toThrow('Convert it to ID3v2.3');
 });

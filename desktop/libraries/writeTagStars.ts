@@ -89,6 +89,11 @@ export async function writeTagStars(filePath: string, stars: number, flacScale: 
         throw new Error(`The file has ${nlink} hard links, so it cannot be replaced atomically`);
     }
     const metadata = await parseFile(filePath, { skipCovers: true });
+    if (metadata.format.tagTypes.includes('ID3v2.2')) {
+        throw new Error(
+            'Its ID3v2.2 tag cannot be changed without loss. Convert it to ID3v2.3 in a tag editor',
+        );
+    }
     // Windows and older players read ID3v2.3 only.
     const usesId3v23 = metadata.format.container === 'MPEG' && !metadata.format.tagTypes.includes('ID3v2.4');
     await updateFile(filePath, createPatch(metadata, stars, flacScale), usesId3v23 ? { id3Version: 3 } : {});

@@ -52,11 +52,12 @@ beforeEach(() => {
 
 describe('a picked directory', () => {
     test('its reference is the bookmark on iOS and the tree URI on Android', async () => {
-        jest.mocked(pickDirectory).mockResolvedValue({
+        const picked = {
             uri: 'uri',
             bookmark: 'bookmark',
             bookmarkStatus: 'success',
-        });
+        };
+        jest.mocked(pickDirectory).mockResolvedValue(picked);
 
         expect(await cloud.pickDirectory()).toEqual({
             ...DIRECTORY,

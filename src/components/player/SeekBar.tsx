@@ -1,28 +1,15 @@
 import { useMemo, useState } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import styled from 'styled-components/native';
 import { t } from '@/i18n';
 import { formatDuration } from '@/i18n/format';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectPositionMs } from '@/store/playback/slice';
 import { seekBy, seekTo } from '@/store/playback/thunks';
-import { Row } from '../Layout';
-import { ProgressBar } from '../status/ProgressBar';
-import { COMPACT_FONT_SCALE, TimeCaption } from '../Typography';
+import { CaptionedProgress } from './CaptionedProgress';
 
 const ADJUST_STEP_MS = 10_000;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
-const BarArea = styled.View`
-    height: 28px;
-    padding-top: 6px;
-    justify-content: center;
-`;
-
-const Times = styled(Row)`
-    justify-content: space-between;
-`;
 
 /** Shows and sets the position in the current track. */
 export function SeekBar({ durationMs }: { durationMs: number }) {
@@ -61,21 +48,13 @@ export function SeekBar({ durationMs }: { durationMs: number }) {
                 onAccessibilityAction={adjustPosition}
                 onLayout={({ nativeEvent }) => setWidth(Math.max(1, nativeEvent.layout.width))}
             >
-                <BarArea>
-                    <ProgressBar
-                        fraction={positionMs / durationMs}
-                        color="text"
-                        height={draggedPositionMs === null ? 5 : 8}
-                    />
-                </BarArea>
-                <Times>
-                    <TimeCaption maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-                        {formatDuration(positionMs)}
-                    </TimeCaption>
-                    <TimeCaption maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-                        -{formatDuration(durationMs - positionMs + (positionMs % 1000))}
-                    </TimeCaption>
-                </Times>
+                <CaptionedProgress
+                    fraction={positionMs / durationMs}
+                    color="text"
+                    isEnlarged={draggedPositionMs !== null}
+                    startCaption={formatDuration(positionMs)}
+                    endCaption={`-${formatDuration(durationMs - positionMs + (positionMs % 1000))}`}
+                />
             </View>
         </GestureDetector>
     );

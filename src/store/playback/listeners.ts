@@ -42,7 +42,9 @@ function loadCurrentTrack(signal: AbortSignal): AppThunk<Promise<void>> {
                 await player.pause();
                 await dispatch(renderMidiTrack(track, signal));
             }
-            const item = await dispatch(createPlayerItem(track, getState().queue.currentIndex));
+            // Rendering can have measured the duration of a library MIDI track.
+            const measuredTrack = selectCurrentTrack(getState()) ?? track;
+            const item = await dispatch(createPlayerItem(measuredTrack, getState().queue.currentIndex));
             if (!signal.aborted) {
                 await player.startItem(item, selectPositionMs(getState()));
             }

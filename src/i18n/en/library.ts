@@ -22,18 +22,14 @@ export const library = {
         title: 'Default rating source',
         library: 'Library',
         starling: 'Starling',
-        captions: {
-            library: 'Uses stars from your music library',
-            starling: 'Ignores stars in your music library',
-        },
     },
     writeBack: {
         title: 'Write ratings to library',
-        caption: 'Stars you set from now on also go to the Music app',
+        caption: 'New stars also go to the Music app',
+        unsupported: "Android's music library has no ratings",
         refused: {
             one: "Saved in Starling, but your music library didn't accept the rating",
             other: "Saved in Starling, but your music library didn't accept %{count} ratings",
         },
     },
-    noRatings: "Android's music library has no ratings",
 };

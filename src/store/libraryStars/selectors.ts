@@ -9,7 +9,7 @@ export function selectLastLibraryStars(state: RootState, ratingKey: string): num
     return getEntry(state.libraryStars, ratingKey);
 }
 
-export function selectWritesToLibrary(state: RootState): boolean {
+function selectWritesToLibrary(state: RootState): boolean {
     return state.library.hasRatings && state.settings.writeToLibrary;
 }
 

@@ -21,30 +21,33 @@ interface TrackFile extends FileOrigin {
 type FileMetadata = Pick<AudioMetadata, 'format' | 'title' | 'durationMs'> & Partial<AudioMetadata>;
 
 const MIDI_REFUSALS = {
+    notMidi: 'unreadable',
     invalid: 'unreadable',
     noNotes: 'midiEmpty',
     tooLarge: 'midiTooLarge',
     tooLong: 'midiTooLong',
 } as const;
 
-async function readFileMetadata(
-    { fileSystem, midiRenderer, logger }: Services,
+async function readMidiMetadata(
+    { midiRenderer }: Services,
     { path, fileName }: TrackFile,
 ): Promise<FileMetadata> {
     const inspection = await midiRenderer.inspectMidiFile(path);
-    if ('info' in inspection) {
-        const { title, durationMs } = inspection.info;
-        return { format: 'mid', title: title ?? getBaseName(fileName), durationMs };
-    }
-    if (inspection.refusal !== 'notMidi') {
+    if ('refusal' in inspection) {
         throw new ImportRefusedError(MIDI_REFUSALS[inspection.refusal]);
     }
-    const file = await fileSystem.openFile(path);
+    const { title, durationMs } = inspection.info;
+    return { format: 'mid', title: title ?? getBaseName(fileName), durationMs };
+}
+
+/** Tries audio first: the MIDI renderer maps a whole file into memory, which can fail for a large recording. */
+async function readFileMetadata(services: Services, file: TrackFile): Promise<FileMetadata> {
+    const readableFile = await services.fileSystem.openFile(file.path);
     try {
-        return await readAudioMetadata({ ...file, name: fileName });
+        return await readAudioMetadata({ ...readableFile, name: file.fileName });
     } catch (error) {
-        logger.warn(`Reading the audio metadata of ${path} failed`, error);
-        throw new ImportRefusedError('unreadable');
+        services.logger.info(`Inspecting ${file.path} as MIDI, because reading it as audio failed: ${error}`);
+        return readMidiMetadata(services, file);
     }
 }
 

@@ -154,8 +154,6 @@ describe('limits', () => {
         const { device, store, fileSystem } = await launchWithFiles();
         const leadingBytes = readFixture('audio', 'rating_0.flac');
         let readByteCount = 0;
-        // The Node renderer loads a file to inspect it. On a phone, native code does that.
-        device.services.midiRenderer.inspectMidiFile = async () => ({ refusal: 'notMidi' });
         fileSystem.openFile = async (name) => ({
             name,
             size: MAX_AUDIO_FILE_SIZE,

@@ -3,6 +3,7 @@ import { importFiles } from '@dev/testing/importFiles';
 import { getTrackByTitle } from '@dev/testing/tracks';
 import { encodeText } from '@/domain/text/encodeText';
 import { lyricsOpened } from '../lyricsSearch/slice';
+import { selectImportedTracks } from '../tracks/selectors';
 import { selectUnreadableFiles } from '../unreadableFiles/slice';
 
 const NOTE_ON = [0x90, 60, 100];
@@ -55,4 +56,13 @@ test.each([
     await jest.advanceTimersByTimeAsync(SETTLE_MS);
 
     expect(store.getState().lyricsSearch.embeddedLyrics).toEqual(expected);
+});
+
+test.each(['midi/karaoke.kar', 'midi/scale.rmi'])('%s is imported as MIDI', async (fixture) => {
+    const device = createTestDevice();
+    const store = await device.launchApp();
+
+    await importFiles(device, store, [fixture]);
+
+    expect(selectImportedTracks(store.getState())).toMatchObject([{ format: 'mid' }]);
 });

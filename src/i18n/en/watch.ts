@@ -2,7 +2,7 @@ export const watch = {
     status: {
         preparing: 'Preparing…',
         waiting: 'Waiting…',
-        sending: 'Sending %{percentage}%',
+        sending: 'Sending\u00A0%{percentage}%',
         failed: 'Not sent',
         onWatch: 'On watch',
         removing: 'Removing…',

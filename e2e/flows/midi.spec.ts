@@ -8,6 +8,7 @@ test('a MIDI file plays with an imported bank', async ({ app }) => {
     await app.openApp();
     await app.tapButton('Files');
     await app.tapButton(/^Rooftop Waltz/);
+    await app.tapButton('Open Now Playing');
     await app.tapButton('Settings');
     await app.tapButton('MIDI sound bank');
 
@@ -21,4 +22,16 @@ test('a MIDI file plays with an imported bank', async ({ app }) => {
         /^0:(0[3-9]|1\d)$/,
         RENDER_TIMEOUT,
     );
+});
+
+test('a bank preview plays to its end', async ({ app }) => {
+    test.slow();
+    await app.openApp({ scenario: 'empty' });
+    await app.tapButton('Settings');
+    await app.tapButton('MIDI sound bank');
+
+    await app.tapButton('Preview General MIDI');
+
+    await expect(app.getButton('Stop the preview of General MIDI')).toBeVisible();
+    await expect(app.getButton('Preview General MIDI')).toBeVisible(RENDER_TIMEOUT);
 });

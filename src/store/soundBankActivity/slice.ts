@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SoundBank } from '@/domain/midi/soundBank';
+import type { ExternalFile } from '@/services/fileSystem/FileSystem';
 import type { BankRefusal } from '@/services/midiRenderer/MidiRenderer';
 import { trackCued } from '../playback/slice';
 
@@ -15,24 +16,28 @@ interface BankPreview {
 }
 
 interface SoundBankActivityState {
-    importingFileName: string | null;
+    importingFile: ExternalFile | null;
     importFailure: BankImportFailure | null;
     preview: BankPreview | null;
 }
 
-const initialState: SoundBankActivityState = { importingFileName: null, importFailure: null, preview: null };
+const initialState: SoundBankActivityState = { importingFile: null, importFailure: null, preview: null };
 
 const slice = createSlice({
     name: 'soundBankActivity',
     initialState,
     reducers: {
-        bankImportStarted(state, { payload: fileName }: PayloadAction<string>) {
-            state.importingFileName = fileName;
+        bankImportStarted(state, { payload: file }: PayloadAction<ExternalFile>) {
+            state.importingFile = file;
             state.importFailure = null;
         },
         bankImportEnded(state, { payload: failure }: PayloadAction<BankImportFailure | null>) {
-            state.importingFileName = null;
+            state.importingFile = null;
             state.importFailure = failure;
+        },
+        /** The copy cannot be interrupted, so it runs on and is then discarded. */
+        bankImportCancelled(state) {
+            state.importingFile = null;
         },
         bankImportFailureDismissed(state) {
             state.importFailure = null;
@@ -47,13 +52,18 @@ const slice = createSlice({
             state.preview = null;
         }),
     selectors: {
-        selectImportingBankName: (state) => state.importingFileName,
+        selectImportingBankFile: (state) => state.importingFile,
         selectBankImportFailure: (state) => state.importFailure,
         selectBankPreview: (state) => state.preview,
     },
 });
 
 export const soundBankActivityReducer = slice.reducer;
-export const { bankImportStarted, bankImportEnded, bankImportFailureDismissed, bankPreviewStarted } =
-    slice.actions;
-export const { selectImportingBankName, selectBankImportFailure, selectBankPreview } = slice.selectors;
+export const {
+    bankImportStarted,
+    bankImportEnded,
+    bankImportCancelled,
+    bankImportFailureDismissed,
+    bankPreviewStarted,
+} = slice.actions;
+export const { selectImportingBankFile, selectBankImportFailure, selectBankPreview } = slice.selectors;

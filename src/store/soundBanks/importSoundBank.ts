@@ -7,7 +7,12 @@ import { withTemporaryPath } from '@/services/fileSystem/temporaryFiles';
 import type { BankRefusal } from '@/services/midiRenderer/MidiRenderer';
 import { copyWithinLimits } from '../fileImport/copyAudioFile';
 import { noticeShown } from '../notice/slice';
-import { bankImportEnded, bankImportStarted, type BankImportFailure } from '../soundBankActivity/slice';
+import {
+    bankImportEnded,
+    bankImportStarted,
+    selectImportingBankFile,
+    type BankImportFailure,
+} from '../soundBankActivity/slice';
 import type { AppThunk } from '../types';
 import { selectImportedBanks, soundBankAdded, soundBankRemoved, soundBankSelected } from './slice';
 
@@ -46,7 +51,7 @@ function storeBank(bank: ImportedSoundBank, temporaryPath: string): AppThunk<Pro
 }
 
 function importBankFile(file: ExternalFile): AppThunk<Promise<BankRefusal | null>> {
-    return (dispatch, _getState, { fileSystem, midiRenderer }) =>
+    return (dispatch, getState, { fileSystem, midiRenderer }) =>
         withTemporaryPath(fileSystem, async (path) => {
             await copyWithinLimits(fileSystem, file, path);
             const inspection = await midiRenderer.inspectSoundBank(path);
@@ -61,14 +66,16 @@ function importBankFile(file: ExternalFile): AppThunk<Promise<BankRefusal | null
                 byteCount: (await fileSystem.openFile(path)).size,
                 presetCount: inspection.presetCount,
             };
-            await dispatch(storeBank(bank, path));
+            if (selectImportingBankFile(getState()) === file) {
+                await dispatch(storeBank(bank, path));
+            }
             return null;
         });
 }
 
 /** Lets the user pick a bank, then imports and selects it. */
 export function importSoundBank(): AppThunk<Promise<void>> {
-    return async (dispatch, _getState, { documentPicker, fileSystem, logger }) => {
+    return async (dispatch, getState, { documentPicker, fileSystem, logger }) => {
         const [file] = await documentPicker.pickFiles({ allowsMultiple: false }).catch((error) => {
             logger.warn('Picking a sound bank failed', error);
             dispatch(noticeShown(t('app.openFileFailed')));
@@ -77,12 +84,14 @@ export function importSoundBank(): AppThunk<Promise<void>> {
         if (!file) {
             return;
         }
-        dispatch(bankImportStarted(file.name));
+        dispatch(bankImportStarted(file));
         const reason = await dispatch(importBankFile(file)).catch((error): BankImportFailure['reason'] => {
             logger.warn('Importing a sound bank failed', error);
             return LIMIT_REASONS[getImportRefusal(error)] ?? 'unreadable';
         });
-        dispatch(bankImportEnded(reason && { fileName: file.name, reason }));
+        if (selectImportingBankFile(getState()) === file) {
+            dispatch(bankImportEnded(reason && { fileName: file.name, reason }));
+        }
         await fileSystem
             .releaseExternalFile(file)
             .catch((error) => logger.warn('Releasing a picked file failed', error));

@@ -7,7 +7,7 @@ import { BUILT_IN_BANK, type ImportedSoundBank } from '@/domain/midi/soundBank';
 import { selectNotice } from '../notice/slice';
 import { pausePlayback, resumePlayback, seekTo } from '../playback/thunks';
 import { enqueueTracks } from '../queue/thunks';
-import { selectBankImportFailure, selectBankPreview } from '../soundBankActivity/slice';
+import { bankImportCancelled, selectBankImportFailure, selectBankPreview } from '../soundBankActivity/slice';
 import { startBankPreview } from '../soundBankActivity/thunks';
 import type { AppThunk } from '../types';
 import { importSoundBank } from './importSoundBank';
@@ -83,6 +83,21 @@ describe('importing a bank', () => {
         await runThunk(importSoundBank());
 
         expect(selectBankImportFailure(store.getState())?.reason).toBe(reason);
+    });
+
+    test('a cancelled import keeps nothing', async () => {
+        const { store, importBank, fileSystem } = await launchWithCuedMidi();
+        const pathsBefore = fileSystem.listAllPaths();
+        const { copyExternalFile } = fileSystem;
+        fileSystem.copyExternalFile = (file, path) => {
+            store.dispatch(bankImportCancelled());
+            return copyExternalFile(file, path);
+        };
+
+        await importBank(SINE_BANK);
+
+        expect(selectImportedBanks(store.getState())).toEqual([]);
+        expect(fileSystem.listAllPaths()).toEqual(pathsBefore);
     });
 
     test('a bank whose entry cannot be stored is not kept', async () => {

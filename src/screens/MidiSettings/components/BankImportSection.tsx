@@ -1,22 +1,28 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { ActivityIndicator } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
+import { TextButton } from '@/components/buttons/TextButton';
 import { ListRow, ListRowContent } from '@/components/form/ListRow';
 import { Section } from '@/components/form/Section';
 import { Banner } from '@/components/status/Banner';
 import { t } from '@/i18n';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import {
+    bankImportCancelled,
     bankImportFailureDismissed,
     selectBankImportFailure,
-    selectImportingBankName,
+    selectImportingBankFile,
 } from '@/store/soundBankActivity/slice';
 import { importSoundBank } from '@/store/soundBanks/importSoundBank';
+
+const CancelButton = styled(TextButton)`
+    margin-right: -12px;
+`;
 
 export function BankImportSection() {
     const dispatch = useAppDispatch();
     const { colors } = useTheme();
-    const importingName = useAppSelector(selectImportingBankName);
+    const importingFile = useAppSelector(selectImportingBankFile);
     const failure = useAppSelector(selectBankImportFailure);
     return (
         <>
@@ -31,7 +37,7 @@ export function BankImportSection() {
                 />
             )}
             <Section footer={t('midi.importHint')}>
-                {importingName === null ? (
+                {importingFile === null ? (
                     <ListRow
                         icon={Plus}
                         color="accent"
@@ -42,8 +48,16 @@ export function BankImportSection() {
                 ) : (
                     <ListRowContent
                         title={t('midi.importing')}
-                        caption={importingName}
-                        accessory={<ActivityIndicator color={colors.secondaryText} />}
+                        caption={importingFile.name}
+                        accessory={
+                            <>
+                                <ActivityIndicator color={colors.secondaryText} />
+                                <CancelButton
+                                    title={t('common.cancel')}
+                                    onPress={() => dispatch(bankImportCancelled())}
+                                />
+                            </>
+                        }
                     />
                 )}
             </Section>

@@ -4,6 +4,7 @@ import { addListeners } from './addListeners';
 import { createPersistence } from './persistence/createPersistence';
 import { MIGRATIONS } from './persistence/migrations';
 import { PERSISTED_SLICE_NAMES, rootReducer } from './rootReducer';
+import { salvageRow } from './storage/salvageRow';
 import type { AppDispatch, RootState, StoreDependencies } from './types';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
@@ -15,6 +16,7 @@ export function createStore(services: Services, migrations = MIGRATIONS): AppSto
         rootReducer,
         persistedSliceNames: PERSISTED_SLICE_NAMES,
         migrations,
+        salvageRow,
         getStore: (): Store => store,
     });
     const dependencies: StoreDependencies = { ...services, persistence };

@@ -88,6 +88,8 @@ const transientReducers = {
     watch: watchReducer,
 };
 
+export type PersistedSliceName = keyof typeof persistedReducers;
+
 export const PERSISTED_SLICE_NAMES = Object.keys(persistedReducers);
 
 export const rootReducer = combineReducers({ ...persistedReducers, ...transientReducers });

@@ -5,8 +5,9 @@ import { createEmitter, type Subscribe } from '@/domain/async/createEmitter';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 import { createRowWriter, type RowWriter } from './createRowWriter';
 import { getStorageVersion, migrateState, type Migration } from './migrations';
-import { readStoredState } from './readStoredState';
+import { readStoredState, type SalvageRow } from './readStoredState';
 import type { StoredState } from './rows';
+import { splitLongValues } from './splitLongValues';
 
 export interface StorageCondition {
     wasEmpty: boolean;
@@ -27,6 +28,7 @@ interface PersistenceOptions<State> {
     rootReducer: Reducer<State>;
     persistedSliceNames: string[];
     migrations: readonly Migration[];
+    salvageRow: SalvageRow;
     getStore: () => Store;
 }
 
@@ -39,8 +41,12 @@ export function createPersistence<State extends object>({
     rootReducer,
     persistedSliceNames,
     migrations,
+    salvageRow,
     getStore,
 }: PersistenceOptions<State>): { reducer: Reducer<State>; persistence: Persistence } {
+    const rowStorage = splitLongValues(storage);
+    const currentVersion = getStorageVersion(migrations);
+    const versionSlice = { [currentVersion]: true };
     const writes = createEmitter<unknown>();
     let migratedState: StoredState | undefined;
     let writer: RowWriter | undefined;
@@ -49,7 +55,6 @@ export function createPersistence<State extends object>({
     const reducer = persistReducer<State>(
         {
             key: 'starling',
-            version: getStorageVersion(migrations),
             whitelist: persistedSliceNames,
             stateReconciler: autoMergeLevel2,
             timeout: 0,
@@ -58,7 +63,8 @@ export function createPersistence<State extends object>({
             deserialize: false,
             storage: {
                 getItem: async () => migratedState,
-                setItem: async (_key: string, state: StoredState) => writer?.saveState(state),
+                setItem: async (_key: string, { _persist, ...slices }: StoredState) =>
+                    writer?.saveState({ ...slices, version: versionSlice }),
                 removeItem: () => Promise.reject(new Error('Purging the stored state is not supported')),
             },
         },
@@ -66,15 +72,16 @@ export function createPersistence<State extends object>({
     ) as unknown as Reducer<State>;
 
     async function rehydrate(): Promise<StorageCondition> {
-        const contents = await readStoredState(storage);
-        const wasEmpty = Object.keys(contents.state).length === 0;
-        migratedState = wasEmpty ? undefined : migrateState(contents.state, migrations);
-        writer = createRowWriter(storage, contents, writes.emit);
+        const contents = await readStoredState(rowStorage, { currentVersion, salvageRow });
+        const { version, ...slices } = contents.state;
+        const wasEmpty = Object.keys(slices).length === 0;
+        migratedState = wasEmpty ? undefined : migrateState(slices, contents.version, migrations);
+        writer = createRowWriter(rowStorage, contents, writes.emit);
         await new Promise<void>((resolve) => {
             persistor = persistStore(getStore(), null, resolve);
         });
         migratedState = undefined;
-        return { wasEmpty, hadCorruptRows: contents.corruptKeys.length > 0 };
+        return { wasEmpty, hadCorruptRows: contents.quarantinedRows.size > 0 };
     }
 
     async function flush(): Promise<void> {

@@ -1,7 +1,7 @@
 import { createTaskQueue } from '@/domain/async/createTaskQueue';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 import type { StoredContents } from './readStoredState';
-import { diffRows, omitEntries, type StoredState } from './rows';
+import { diffRows, type StoredState } from './rows';
 
 export const WRITE_RETRY_DELAY_MS = 3000;
 
@@ -19,10 +19,10 @@ export function createRowWriter(
     onWriteSettled: (error: unknown) => void,
 ): RowWriter {
     const enqueueTask = createTaskQueue();
-    const unwrittenRows = new Map<string, string>();
-    const unremovedKeys = new Set(contents.corruptKeys);
-    // An array that lost a chunk is rewritten whole, because its remaining items have moved.
-    let stagedState = omitEntries(contents.state, contents.corruptKeys);
+    // The first transaction copies the corrupt rows, so none is overwritten or removed without its copy.
+    const unwrittenRows = new Map(contents.quarantinedRows);
+    const unremovedKeys = new Set(contents.obsoleteKeys);
+    let stagedState = contents.intactState;
     let latestState = contents.state;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -66,8 +66,7 @@ export function createRowWriter(
 
     return {
         saveState(state) {
-            // redux-persist passes the same object each time and mutates it.
-            latestState = { ...state };
+            latestState = state;
             flush();
         },
         flush,

@@ -2,6 +2,7 @@ import { SETTLE_MS } from '@dev/testing/createTestDevice';
 import { getStarsByTitle, getTrackByTitle, launchWithSongs, playAllTracks } from '@dev/testing/tracks';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 import { playTracks } from '../queue/thunks';
+import { selectShownRating } from '../ratings/selectors';
 import { setStars } from '../ratings/tapThunks';
 import { flushStorage } from '../storage/thunks';
 import { WRITE_RETRY_DELAY_MS } from './createRowWriter';
@@ -90,6 +91,65 @@ describe('reading', () => {
     });
 });
 
+describe('a corrupt row', () => {
+    test('does not keep the app from starting on a full disk', async () => {
+        const { device, storage } = await launchWithRating();
+        await storage.setMany({ 'queue/currentIndex': '' });
+        storage.faults.failsWrites = true;
+
+        expect(getStarsByTitle(await device.launchApp(), 'Canopy')).toBe(4);
+    });
+
+    test('stays in place until its copy is written', async () => {
+        const { device, storage } = await launchWithRating();
+        await corruptRatingRow(storage, 'Canopy');
+        const expectedRows = await readAllRows(storage);
+        jest.spyOn(storage, 'setMany').mockRejectedValue(new Error('SQLITE_FULL'));
+
+        await device.launchApp();
+
+        expect(await readAllRows(storage)).toEqual(expectedRows);
+    });
+
+    test.each(['ratings/%E0', 'settings/deviceId/0', 'queue/trackIds/x', 'ratings'])(
+        'with the malformed key %s does not keep the app from starting',
+        async (key) => {
+            const { device, storage } = await launchWithRating();
+            await storage.setMany({ [key]: '[]' });
+
+            expect(getStarsByTitle(await device.launchApp(), 'Canopy')).toBe(4);
+        },
+    );
+});
+
+describe('a row above the 2 MB that Android can read', () => {
+    const LONG_ALBUM = 'x🎵'.repeat(1_000_000);
+
+    async function launchWithLongRow() {
+        const { device, store } = await launchWithRating();
+        const target = { ...getTrackByTitle(store, 'Lichen'), album: LONG_ALBUM };
+        store.dispatch(setStars(target, 2));
+        await store.dispatch(flushStorage());
+        return { device, store: await device.launchApp() };
+    }
+
+    test('is read back', async () => {
+        const { store } = await launchWithLongRow();
+
+        const rating = selectShownRating(store.getState(), getTrackByTitle(store, 'Lichen').ratingKey);
+        expect(rating?.album === LONG_ALBUM).toBe(true);
+    });
+
+    test('can be replaced by a short one', async () => {
+        const { device, store } = await launchWithLongRow();
+
+        store.dispatch(setStars(getTrackByTitle(store, 'Lichen'), 3));
+        await store.dispatch(flushStorage());
+
+        expect(getStarsByTitle(await device.launchApp(), 'Lichen')).toBe(3);
+    });
+});
+
 describe('long lists', () => {
     async function launchWithLongQueue() {
         const { device, services, store } = await launchWithSongs(TITLES);
@@ -118,6 +178,17 @@ describe('long lists', () => {
 
         expect((await device.launchApp()).getState().queue.trackIds).toHaveLength(1);
     });
+
+    test('the next launch removes the old chunks that a kill left behind', async () => {
+        const { device, store, storage } = await launchWithLongQueue();
+        jest.spyOn(storage, 'removeMany').mockReturnValueOnce(new Promise(() => undefined));
+        store.dispatch(playTracks([getTrackByTitle(store, 'Song 1')], { sourceName: null }));
+        await jest.advanceTimersByTimeAsync(SETTLE_MS);
+
+        await device.launchApp();
+
+        expect(await storage.getAllKeys()).not.toContain('queue/trackIds/1');
+    });
 });
 
 describe('migrating', () => {
@@ -136,6 +207,14 @@ describe('migrating', () => {
         const store = await device.launchApp([failMigration]);
 
         expect(store.getState().settings.autoplay).toBe('resume');
+    });
+
+    test.each(['', '1', '9'])('the value %p in the version row does not change the version', async (text) => {
+        const { device, storage } = await launchWithRating();
+        await device.launchApp([enableAutoplay]);
+        await storage.setMany({ 'version/2': text });
+
+        expect(getStarsByTitle(await device.launchApp([failMigration]), 'Canopy')).toBe(4);
     });
 
     test('a failed migration changes no row', async () => {

@@ -13,7 +13,18 @@ export interface RowChanges {
     removedKeys: string[];
 }
 
+export interface RowKey {
+    sliceName: string;
+    entryKey: string;
+    chunkIndex: number | undefined;
+}
+
 const ITEMS_PER_CHUNK = 250;
+const ROW_KEY = /^(\w+)\/([^/]*)(?:\/(\d{1,6}))?$/;
+
+function formatRowKey(sliceName: string, entryKey: string): string {
+    return `${sliceName}/${encodeURIComponent(entryKey)}`;
+}
 
 function splitEntry(rowKey: string, value: unknown): Map<string, unknown> {
     if (!Array.isArray(value)) {
@@ -44,7 +55,7 @@ export function diffRows(previous: StoredState, current: StoredState): RowChange
         const previousSlice = previous[sliceName] ?? {};
         const currentSlice = current[sliceName] ?? {};
         for (const entryKey of listChangedProperties(previousSlice, currentSlice)) {
-            const rowKey = `${sliceName}/${encodeURIComponent(entryKey)}`;
+            const rowKey = formatRowKey(sliceName, entryKey);
             const previousRows = splitEntry(rowKey, previousSlice[entryKey]);
             const currentRows = splitEntry(rowKey, currentSlice[entryKey]);
             for (const [key, value] of currentRows) {
@@ -58,9 +69,17 @@ export function diffRows(previous: StoredState, current: StoredState): RowChange
     return changes;
 }
 
-function parseRowKey(key: string): { sliceName: string; entryKey: string; chunkIndex: string | undefined } {
-    const [sliceName = '', encodedEntryKey = '', chunkIndex] = key.split('/');
-    return { sliceName, entryKey: decodeURIComponent(encodedEntryKey), chunkIndex };
+/** Throws if `key` is not the key of a row. */
+export function parseRowKey(key: string): RowKey {
+    const [, sliceName, encodedEntryKey = '', chunkIndex] = ROW_KEY.exec(key) ?? [];
+    if (sliceName === undefined) {
+        throw new Error(`Malformed row key ${key}`);
+    }
+    return {
+        sliceName,
+        entryKey: decodeURIComponent(encodedEntryKey),
+        chunkIndex: chunkIndex === undefined ? undefined : Number(chunkIndex),
+    };
 }
 
 function joinChunks(chunks: (unknown[] | undefined)[]): unknown[] {
@@ -78,7 +97,7 @@ export function joinRows(rows: Map<string, unknown>): StoredState {
             slice[entryKey] = value;
         } else {
             const chunks = (slice[entryKey] ??= []) as unknown[];
-            chunks[Number(chunkIndex)] = value;
+            chunks[chunkIndex] = value;
         }
     }
     for (const slice of Object.values(state)) {
@@ -90,15 +109,21 @@ export function joinRows(rows: Map<string, unknown>): StoredState {
     return state;
 }
 
-/** Returns `state` without the entries that the rows `keys` belong to. */
+/** Tells whether the row `key` is a chunk past the end of its array in `state`. */
+export function isLeftoverChunk(state: StoredState, key: string): boolean {
+    const { sliceName, entryKey, chunkIndex = 0 } = parseRowKey(key);
+    const value = state[sliceName]?.[entryKey];
+    return Array.isArray(value) && chunkIndex * ITEMS_PER_CHUNK > value.length;
+}
+
+/** Returns `state` without the entries that the rows `keys` belong to. The keys may be malformed. */
 export function omitEntries(state: StoredState, keys: string[]): StoredState {
-    return keys
-        .map(parseRowKey)
-        .reduce(
-            (rest, { sliceName, entryKey }) => ({
-                ...rest,
-                [sliceName]: { ...rest[sliceName], [entryKey]: undefined },
-            }),
-            state,
+    const omittedKeys = new Set(keys.map((key) => key.split('/', 2).join('/')));
+    const slices = Object.entries(state).map(([sliceName, slice]) => {
+        const entries = Object.entries(slice).filter(
+            ([entryKey]) => !omittedKeys.has(formatRowKey(sliceName, entryKey)),
         );
+        return [sliceName, Object.fromEntries(entries)];
+    });
+    return Object.fromEntries(slices);
 }

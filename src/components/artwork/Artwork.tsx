@@ -1,7 +1,7 @@
 import Music from 'lucide-react-native/icons/music';
 import Piano from 'lucide-react-native/icons/piano';
 import { useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View, type ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
 import { radii } from '@/theme';
 import { Icon } from '../Icon';
@@ -38,13 +38,19 @@ function Placeholder({ track, size }: { track: ArtworkTrack; size: number }) {
     );
 }
 
-export function Artwork({ track, size = THUMBNAIL_SIZE }: { track: ArtworkTrack; size?: number }) {
+interface ArtworkProps {
+    track: ArtworkTrack;
+    size?: number;
+    style?: ViewStyle;
+}
+
+export function Artwork({ track, size = THUMBNAIL_SIZE, style }: ArtworkProps) {
     const url = useArtworkUrl(track, size > MAX_THUMBNAIL_SIZE ? 'full' : 'thumbnail');
     const [failedUrl, setFailedUrl] = useState<string | null>(null);
     const isMissing = url === null || url === failedUrl;
 
     return (
-        <ArtworkFrame $size={size} aria-hidden accessibilityIgnoresInvertColors>
+        <ArtworkFrame $size={size} style={style} aria-hidden accessibilityIgnoresInvertColors>
             {isMissing && <Placeholder track={track} size={size} />}
             {!isMissing && url !== undefined && (
                 <Image

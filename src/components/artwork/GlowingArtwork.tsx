@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import styled from 'styled-components/native';
 import { radii } from '@/theme';
@@ -26,14 +26,17 @@ const AvailableSpace = styled.View`
     justify-content: center;
 `;
 
-export function GlowingArtwork({ track, size }: { track: ArtworkTrack; size: number }) {
+/** `children` replace the artwork of `track`, which then only colors the glow. */
+export function GlowingArtwork({
+    track,
+    size,
+    children,
+}: PropsWithChildren<{ track: ArtworkTrack; size: number }>) {
     const inset = -size * GLOW_SPREAD;
     return (
         <Container>
             <ArtworkGlow track={track} style={{ top: inset, right: inset, bottom: inset, left: inset }} />
-            <Shadow style={ARTWORK_SHADOW}>
-                <Artwork track={track} size={size} />
-            </Shadow>
+            <Shadow style={ARTWORK_SHADOW}>{children ?? <Artwork track={track} size={size} />}</Shadow>
         </Container>
     );
 }

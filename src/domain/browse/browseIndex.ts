@@ -1,6 +1,7 @@
 import { processInChunks } from '../async/processInChunks';
 import { groupInChunks } from '../collections/groupInChunks';
-import { listWords, type Searchable } from '../search/search';
+import type { Searchable } from '../search/scanItems';
+import { listWords } from '../search/search';
 import type { Track } from '../tracks/track';
 import { createAlbum, getAlbumId, type Album } from './albums';
 import { createArtist, getArtistId, type Artist } from './artists';

@@ -1,10 +1,6 @@
 import Fuse from 'fuse.js';
 import { foldText } from '../text/foldText';
-
-export interface Searchable {
-    /** Folded text, computed once. */
-    searchText: string;
-}
+import { scanItems, type Searchable } from './scanItems';
 
 export interface SearchResult<Item> {
     items: readonly Item[];
@@ -25,7 +21,7 @@ function splitIntoWords(text: string): string[] {
     return text.split(WORD_SEPARATORS).filter(Boolean);
 }
 
-function filterByWord<Item extends Searchable>(items: readonly Item[], word: string): readonly Item[] {
+function filterByWord<Item extends Searchable>(items: readonly Item[], word: string): Item[] {
     return items.filter((item) => item.searchText.includes(word));
 }
 
@@ -35,11 +31,11 @@ export function filterByQuery<Item extends Searchable>(
     query: string,
 ): readonly Item[] {
     // The longest word usually leaves the fewest items for the others to scan.
-    const words = foldText(query)
+    const [longestWord, ...otherWords] = foldText(query)
         .split(/\s+/)
         .filter(Boolean)
         .sort((left, right) => right.length - left.length);
-    return words.reduce(filterByWord, items);
+    return longestWord === undefined ? items : otherWords.reduce(filterByWord, scanItems(items, longestWord));
 }
 
 /** Lists the distinct words of `items`, which are the candidates for correcting a typo. */
@@ -91,15 +87,15 @@ function searchWithCorrections<Item extends Searchable>(
     const words = splitIntoWords(foldText(query));
     const unknownWords = words.filter((word) => !vocabulary.some((known) => known.includes(word)));
 
-    let matches = words.filter((word) => !unknownWords.includes(word)).reduce(filterByWord, items);
+    let matches = filterByQuery(items, words.filter((word) => !unknownWords.includes(word)).join(' '));
     for (const word of unknownWords) {
-        const correction = listCorrections(word, vocabulary).find((candidate) =>
-            matches.some((item) => item.searchText.includes(candidate)),
+        const correction = listCorrections(word, vocabulary).find(
+            (candidate) => scanItems(matches, candidate).length > 0,
         );
         if (correction === undefined) {
             return null;
         }
-        matches = filterByWord(matches, correction);
+        matches = scanItems(matches, correction);
         words[words.indexOf(word)] = correction;
     }
     return words.length > 0 && matches.length > 0

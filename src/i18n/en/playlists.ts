@@ -49,7 +49,7 @@ export const playlists = {
         editRules: 'Edit rules',
         reshuffle: 'Reshuffle',
         noRules: 'All tracks',
-        conjunctions: { all: ' and ', any: ' or ' },
+        conjunctions: { all: ', ', any: ' or ' },
     },
     templates: {
         topRated: 'Top Rated',
@@ -102,8 +102,7 @@ export const playlists = {
             withinDays: 'in the last',
             notWithinDays: 'not in the last',
         },
-        exactly: 'exactly',
-        otherThan: 'other than',
+        numberOperators: { eq: 'exactly', neq: 'other than' },
         choices: {
             love: 'Loved',
             dislike: 'Disliked',
@@ -116,5 +115,24 @@ export const playlists = {
             mid: 'MIDI',
         },
         dayUnit: { one: 'day', other: 'days' },
+        phrases: {
+            stars: { one: '%{operator} 1 star', other: '%{operator} %{count} stars' },
+            noStars: { eq: 'no stars yet', neq: 'has stars' },
+            love: {
+                eq: { love: 'has a heart', dislike: 'disliked', none: 'neither loved nor disliked' },
+                neq: { love: 'has no heart', dislike: 'not disliked', none: 'loved or disliked' },
+            },
+            artist: 'artist %{operator} “%{value}”',
+            album: 'album %{operator} “%{value}”',
+            genre: 'genre %{operator} “%{value}”',
+            format: 'format %{operator} %{value}',
+            playCount: { one: '%{operator} 1 play', other: '%{operator} %{count} plays' },
+            lastPlayedAt: {
+                withinDays: 'played in the last %{period}',
+                notWithinDays: 'not played in %{period}',
+            },
+            addedAt: { withinDays: 'added in the last %{period}', notWithinDays: 'added over %{period} ago' },
+            period: { one: '24 hours', other: '%{count} days' },
+        },
     },
 };

@@ -9,7 +9,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { Icon } from '@/components/Icon';
 import { Fill } from '@/components/Layout';
 import { useNoticeOffset } from '@/components/notices/NoticeProvider';
-import { MiniPlayer } from '@/components/player/MiniPlayer';
+import { MINI_PLAYER_HEIGHT, MiniPlayer } from '@/components/player/MiniPlayer';
 import { t } from '@/i18n';
 import { useAppSelector } from '@/store/hooks';
 import { selectCurrentTrack } from '@/store/queue/selectors';
@@ -19,13 +19,12 @@ import { AlbumsTab } from './Albums';
 import { ArtistsTab } from './Artists';
 import { PlaylistsTab } from './Playlists';
 import type { LibraryTabParams } from './routes';
-import { MINI_PLAYER_GAP, MINI_PLAYER_INSET } from './tabListProps';
 import { SongsTab } from './Songs';
 import { TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator<LibraryTabParams>();
 
-const TAB_BAR_HEIGHT = 54;
+const TAB_BAR_HEIGHT = 56;
 
 const TABS = [
     { name: 'Songs', icon: Music, rootComponent: SongsTab },
@@ -45,7 +44,7 @@ export function LibraryScreen({ navigation }: RootScreenProps<'Library'>) {
     const { colors } = useTheme();
     const tabBarHeight = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
     const hasMiniPlayer = useAppSelector((state) => selectCurrentTrack(state) !== undefined);
-    useNoticeOffset(TAB_BAR_HEIGHT + (hasMiniPlayer ? MINI_PLAYER_INSET : 0));
+    useNoticeOffset(TAB_BAR_HEIGHT + (hasMiniPlayer ? MINI_PLAYER_HEIGHT : 0));
 
     return (
         <Fill>
@@ -60,6 +59,7 @@ export function LibraryScreen({ navigation }: RootScreenProps<'Library'>) {
                     tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
                     tabBarStyle: {
                         height: tabBarHeight,
+                        paddingTop: 4,
                         backgroundColor: colors.background,
                         borderTopWidth: 0,
                         elevation: 0,
@@ -87,7 +87,7 @@ export function LibraryScreen({ navigation }: RootScreenProps<'Library'>) {
                     </Tabs.Screen>
                 ))}
             </Tabs.Navigator>
-            <MiniPlayerOverlay style={{ bottom: tabBarHeight + MINI_PLAYER_GAP }}>
+            <MiniPlayerOverlay style={{ bottom: tabBarHeight }}>
                 <MiniPlayer onOpen={() => navigation.popTo('NowPlaying')} />
             </MiniPlayerOverlay>
         </Fill>

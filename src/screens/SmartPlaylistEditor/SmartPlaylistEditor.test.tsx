@@ -36,7 +36,7 @@ test('acceptance 9: a file rated 5 appears in a smart playlist with stars ≥ 4 
     await pressStar('Field Recording', 5);
 
     await openTab('Playlists');
-    expect(screen.getByText('Stars at least 4')).toBeOnTheScreen();
+    expect(screen.getByText('At least 4 stars')).toBeOnTheScreen();
     expect(getRowTitles()).toEqual(['Field Recording']);
 });
 

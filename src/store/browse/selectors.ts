@@ -6,11 +6,12 @@ import {
     sortArtists,
     sortSongs,
 } from '@/domain/browse/arrangeLists';
+import type { TrackLookup } from '@/domain/browse/trackLookup';
 import { searchItems } from '@/domain/search/search';
 import { selectBrowseIndex } from '../browseIndex/selectors';
 import { createSingleEntrySelector } from '../createSingleEntrySelector';
 import type { RootState } from '../types';
-import { selectBulkTrackLookup } from './trackLookups';
+import { createTrackLookup, selectBulkTrackLookup } from './trackLookups';
 
 // These selectors read every rating. Screens take a snapshot of them, and do not subscribe.
 // Sorting, filtering and searching are memoized apart, so that a keystroke costs only the scan.
@@ -19,8 +20,16 @@ export const selectSourceFilter = (state: RootState) => state.browse.source;
 
 const selectQuery = (_state: RootState, query: string) => query;
 
+const EMPTY_LOOKUP = createTrackLookup({ ratings: {}, ratingLinks: new Map(), playStats: {} });
+
+/** Is constant for the sorts that read only the tracks, so that a rating does not make them run again. */
+function selectSongSortLookup(state: RootState): TrackLookup {
+    const { songSort } = state.browse;
+    return songSort === 'artist' || songSort === 'added' ? EMPTY_LOOKUP : selectBulkTrackLookup(state);
+}
+
 const selectSortedSongs = createSingleEntrySelector(
-    [selectBrowseIndex, (state: RootState) => state.browse.songSort, selectBulkTrackLookup],
+    [selectBrowseIndex, (state: RootState) => state.browse.songSort, selectSongSortLookup],
     sortSongs,
 );
 

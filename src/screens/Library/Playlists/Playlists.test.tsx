@@ -124,3 +124,12 @@ describe('playlists of the system library', () => {
         expect(screen.queryByText('Slow Mornings')).toBeNull();
     });
 });
+
+test('"Import shared ratings" opens Import Share', async () => {
+    await renderLibrary();
+    await openTab('Playlists');
+
+    await pressButton('Import shared ratings');
+
+    expect(screen.getByRole('heading', { name: 'Import Share' })).toBeOnTheScreen();
+});

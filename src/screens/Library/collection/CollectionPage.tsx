@@ -3,12 +3,10 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { GlowingArtwork } from '@/components/artwork/GlowingArtwork';
 import { Fill } from '@/components/Layout';
 import { NavigationBar } from '@/components/screen/NavigationBar';
 import { useIsCompactScreen } from '@/components/screen/useIsCompactScreen';
 import type { SheetAction } from '@/components/sheets/ActionSheet';
-import { findCoverTrack } from '@/domain/browse/trackGroup';
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
 import { useAddActions } from '@/screens/sheets/TrackActionsSheet/useAddActions';
@@ -17,6 +15,7 @@ import { SelectionBar } from '../components/SelectionBar';
 import { TrackList } from '../components/TrackList';
 import type { GetRowDetails } from '../components/TrackListRow';
 import { useTrackSelection } from '../hooks/useTrackSelection';
+import { CollectionArtwork } from './CollectionArtwork';
 import { CollectionHeader, type CollectionHeaderProps } from './CollectionHeader';
 
 interface CollectionPageProps extends CollectionHeaderProps {
@@ -61,7 +60,6 @@ export function CollectionPage({
     const selection = useTrackSelection();
     const addActions = useAddActions(tracks);
     const [isScrolled, setIsScrolled] = useState(false);
-    const coverTrack = findCoverTrack(rows);
     const selectAction = {
         icon: CircleCheck,
         title: t('browse.selection.start'),
@@ -99,7 +97,7 @@ export function CollectionPage({
                 onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > BAR_HEIGHT)}
                 ListHeaderComponent={
                     <View style={{ paddingTop: top + BAR_HEIGHT }}>
-                        {coverTrack && <GlowingArtwork track={coverTrack} size={artworkSize} />}
+                        <CollectionArtwork tracks={rows} size={artworkSize} />
                         <CollectionHeader title={title} subtitle={subtitle} tracks={tracks} />
                         {children}
                     </View>

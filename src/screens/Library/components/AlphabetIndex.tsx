@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 import type { AccessibilityActionEvent, GestureResponderEvent } from 'react-native';
 import styled from 'styled-components/native';
+import { MINI_PLAYER_HEIGHT } from '@/components/player/MiniPlayer';
 import { BodyText } from '@/components/Typography';
 import { SECTION_LABELS } from '@/domain/browse/titleOrder';
 import { t } from '@/i18n';
 import { fonts } from '@/theme';
-import { MINI_PLAYER_INSET } from '../tabListProps';
 
 const LABEL_HEIGHT = 15;
 const MIN_LABEL_HEIGHT = 12;
@@ -14,7 +14,7 @@ const Overlay = styled.View`
     position: absolute;
     top: 4px;
     right: 0;
-    bottom: ${MINI_PLAYER_INSET + 4}px;
+    bottom: ${MINI_PLAYER_HEIGHT + 4}px;
     width: 20px;
     justify-content: center;
 `;

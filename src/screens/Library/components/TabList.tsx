@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { Fill } from '@/components/Layout';
 import { findSectionStart, type Titled } from '@/domain/browse/titleOrder';
 import { FIXED_SCROLL_OFFSET, TAB_LIST_PROPS } from '../tabListProps';
@@ -17,6 +17,12 @@ export interface TabListProps<Item> extends FlashListProps<Item> {
 const INDEX_GUTTER = 8;
 const MIN_INDEXED_ITEM_COUNT = 8;
 
+/**
+ * FlashList lays out all of its data before it has measured a row, from a guessed height. Giving it the rest
+ * only after the first rows makes the first paint quick, and a distant `scrollToIndex` exact.
+ */
+const INITIAL_ITEM_COUNT = 50;
+
 /** Returns the width that a list gives up for the A–Z index, which is 0 if it has none. */
 export function getIndexGutter(itemCount: number, isAlphabetical: boolean): number {
     return isAlphabetical && itemCount >= MIN_INDEXED_ITEM_COUNT ? INDEX_GUTTER : 0;
@@ -32,6 +38,11 @@ export function TabList<Item extends Titled>({
     const listRef = useRef<FlashListRef<Item>>(null);
     const indexGutter = getIndexGutter(data.length, isAlphabetical);
     const hasIndex = indexGutter > 0;
+    const [isMeasured, setIsMeasured] = useState(false);
+    const listedItems = useMemo(
+        () => (isMeasured ? data : data.slice(0, INITIAL_ITEM_COUNT)),
+        [data, isMeasured],
+    );
     useScrollToTop(listRef);
 
     useEffect(() => {
@@ -50,11 +61,12 @@ export function TabList<Item extends Titled>({
                     {...TAB_LIST_PROPS}
                     maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
                     showsVerticalScrollIndicator={!hasIndex}
-                    data={data}
+                    data={listedItems}
+                    onLoad={() => setIsMeasured(true)}
                     {...listProps}
                 />
             </Fill>
-            {hasIndex && <AlphabetIndex onSelect={scrollToSection} />}
+            {hasIndex && isMeasured && <AlphabetIndex onSelect={scrollToSection} />}
         </Fill>
     );
 }

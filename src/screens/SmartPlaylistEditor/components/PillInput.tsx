@@ -10,6 +10,7 @@ interface PillInputProps extends TextInputProps {
 
 const Container = styled.View<{ $isNumeric: boolean }>`
     width: ${({ $isNumeric }) => ($isNumeric ? 60 : 90)}px;
+    padding: 0 ${({ $isNumeric }) => ($isNumeric ? 0 : 10)}px;
     flex-grow: ${({ $isNumeric }) => ($isNumeric ? 0 : 1)};
 `;
 
@@ -29,7 +30,6 @@ const Background = styled.View<{ $isInvalid: boolean }>`
 const Field = styled(Input)`
     position: relative;
     height: ${MIN_TOUCH_SIZE}px;
-    padding: 0 8px;
     font-size: 14px;
 `;
 

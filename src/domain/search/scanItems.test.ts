@@ -1,0 +1,17 @@
+import fc from 'fast-check';
+import { PROPERTY_OPTIONS } from '@dev/testing/arbitraries';
+import { scanItems } from './scanItems';
+
+test('a scan equals testing each item', () => {
+    const itemArbitrary = fc.record({
+        searchText: fc.string({ unit: fc.constantFrom('a', 'b', ' ', '\n', '🎵') }),
+    });
+    const wordArbitrary = fc.string({ unit: fc.constantFrom('a', 'b', '🎵'), minLength: 1, maxLength: 3 });
+
+    fc.assert(
+        fc.property(fc.array(itemArbitrary), wordArbitrary, (items, word) => {
+            expect(scanItems(items, word)).toEqual(items.filter((item) => item.searchText.includes(word)));
+        }),
+        PROPERTY_OPTIONS,
+    );
+});

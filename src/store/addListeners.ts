@@ -14,6 +14,7 @@ import { addQueueListeners } from './queue/listeners';
 import { addRatingLinkListeners } from './ratingLinks/listeners';
 import { addScheduleListeners } from './schedules/listeners';
 import { addSleepTimerListeners } from './sleepTimer/listeners';
+import { addBankPreviewListeners } from './soundBankActivity/listeners';
 import { addStorageListeners } from './storage/listeners';
 import { addSuspendedQueueListeners } from './suspendedQueue/listeners';
 import { addSyncListeners } from './sync/listeners';
@@ -34,6 +35,7 @@ export function addListeners(startListening: StartListening): void {
     addLibraryListeners(startListening);
     addSyncListeners(startListening);
     addMidiRenderListeners(startListening);
+    addBankPreviewListeners(startListening);
     addLyricsListeners(startListening);
     addScheduleListeners(startListening);
     addSleepTimerListeners(startListening);

@@ -4,7 +4,6 @@ import { matchStateChange } from '../matchStateChange';
 import { selectIsTrackLoaded } from '../playback/slice';
 import { cueTrack } from '../playback/thunks';
 import { selectCurrentTrack } from '../queue/selectors';
-import { addBankPreviewListeners } from '../soundBankActivity/listeners';
 import { selectCurrentBank, soundBankRemoved } from '../soundBanks/slice';
 import type { RootState, StartListening } from '../types';
 import { deleteRenders } from './renderCache';
@@ -63,5 +62,4 @@ export function addMidiRenderListeners(startListening: StartListening): void {
     });
 
     addCacheCleanupListeners(startListening);
-    addBankPreviewListeners(startListening);
 }

@@ -13,7 +13,9 @@ export const SETTLE_MS = 250;
 export interface TestDevice {
     /** The fakes outlive the app, as a phone's storage does. Replace one before `launchApp` to share it. */
     services: FakeServices;
-    /** Kills a running app, starts a new one, and lets its launch settle. */
+    /** Kills a running app, and starts a new one. */
+    startApp(migrations?: Migration[]): AppStore;
+    /** Calls `startApp`, and lets the launch settle. */
     launchApp(migrations?: Migration[]): Promise<AppStore>;
     /** Ends the app without warning: it gets no further event, and none of its calls arrives or returns. */
     killApp(): void;
@@ -30,14 +32,19 @@ export function createTestDevice(platform: FakePlatform = 'ios'): TestDevice {
         services.player.reset();
     }
 
-    async function launchApp(migrations?: Migration[]): Promise<AppStore> {
+    function startApp(migrations?: Migration[]): AppStore {
         killApp();
         appProcess = createFakeProcess<Services>(services);
         const store = createStore(appProcess.services, migrations);
         store.dispatch(appLaunched());
+        return store;
+    }
+
+    async function launchApp(migrations?: Migration[]): Promise<AppStore> {
+        const store = startApp(migrations);
         await jest.advanceTimersByTimeAsync(SETTLE_MS);
         return store;
     }
 
-    return { services, launchApp, killApp };
+    return { services, startApp, launchApp, killApp };
 }

@@ -34,11 +34,17 @@ export async function syncNow(store: AppStore): Promise<void> {
     await jest.advanceTimersByTimeAsync(SETTLE_MS);
 }
 
-/** Returns the stars that the files of `directory` hold, by title. */
-export function getCloudStars({ files }: FakeSyncDirectory): Record<string, number> {
+export function getCloudRatings({ files }: FakeSyncDirectory): RatingIndex {
     const index: RatingIndex = new Map();
     files.forEach((text) => mergeIntoIndex(index, decodeSyncFile(text).ratings));
-    return Object.fromEntries(Array.from(index.values(), ({ title, stars }) => [title, stars]));
+    return index;
+}
+
+/** Returns the stars that the files of `directory` hold, by title. */
+export function getCloudStars(directory: FakeSyncDirectory): Record<string, number> {
+    return Object.fromEntries(
+        Array.from(getCloudRatings(directory).values(), ({ title, stars }) => [title, stars]),
+    );
 }
 
 /** Launches a store with the songs Canopy, Lichen and Glaze, and completes its first sync with `directory`. */

@@ -21,6 +21,7 @@ export function findLowerBound<Item>(items: readonly Item[], isBefore: (item: It
  */
 export function sortDescending<Item>(items: readonly Item[], getValue: (item: Item) => number): Item[] {
     const itemsByValue = groupItems(items, getValue);
-    const values = Float64Array.from(itemsByValue.keys()).sort().reverse();
+    // On Hermes, `Float64Array.from` of an iterator is empty.
+    const values = Float64Array.from(Array.from(itemsByValue.keys())).sort().reverse();
     return Array.from(values).flatMap((value) => itemsByValue.get(value) ?? []);
 }

@@ -1,0 +1,119 @@
+import { processInChunks } from '@/domain/async/processInChunks';
+import { createId } from '@/domain/ids/createId';
+import { planImport, type ImportPlan } from '@/domain/ratingsFile/planImport';
+import { assertRatingsFileSize, hasRatingValue, RatingsFileError } from '@/domain/ratingsFile/ratingsFile';
+import { readRatingsFile } from '@/domain/ratingsFile/readRatingsFile';
+import { t } from '@/i18n';
+import type { ExternalFile } from '@/services/fileSystem/FileSystem';
+import { readExternalFile } from '@/services/fileSystem/temporaryFiles';
+import { revertHistoryEntry } from '../history/thunks';
+import { noticeShown } from '../notice/slice';
+import { selectShownRating } from '../ratings/selectors';
+import { applyInitialRatings, editRatings } from '../ratings/thunks';
+import { selectAllTracks } from '../tracks/selectors';
+import type { AppThunk, RootState } from '../types';
+import { ratingsImportChanged, ratingsImportDismissed, type RatingsImportState } from './slice';
+
+export type ConflictResolution = 'keepExisting' | 'overwrite';
+
+function selectIsTaskActive({ ratingsImport }: RootState, taskId: string): boolean {
+    return 'taskId' in ratingsImport && ratingsImport.taskId === taskId;
+}
+
+/** Resolves with the state that follows `reading`. */
+function createPreview(file: ExternalFile, taskId: string): AppThunk<Promise<RatingsImportState>> {
+    return async (dispatch, getState, { fileSystem, logger }) => {
+        const isCancelled = () => !selectIsTaskActive(getState(), taskId);
+        const onProgress = (fraction: number) =>
+            dispatch(ratingsImportChanged({ status: 'reading', taskId, fraction }));
+        try {
+            assertRatingsFileSize(file.size ?? 0);
+            const fileTracks = await readExternalFile(fileSystem, file, (copy) =>
+                readRatingsFile(copy, { onProgress, isCancelled }),
+            );
+            if (!fileTracks.some(hasRatingValue)) {
+                return { status: 'failed', failure: { reason: 'noRatings' } };
+            }
+            const plan = await planImport(fileTracks, selectAllTracks(getState()), (ratingKey) =>
+                selectShownRating(getState(), ratingKey),
+            );
+            return { status: 'preview', fileName: file.name, plan };
+        } catch (error) {
+            if (error instanceof RatingsFileError) {
+                return { status: 'failed', failure: { reason: error.reason, location: error.location } };
+            }
+            if (!isCancelled()) {
+                logger.warn('Reading a ratings file failed', error);
+            }
+            return { status: 'failed', failure: { reason: 'readFailed' } };
+        }
+    };
+}
+
+/** Reads the file that the user picks, and shows what importing it would do. No rating changes. */
+export function previewRatingsImport(): AppThunk<Promise<void>> {
+    return async (dispatch, getState, { documentPicker, fileSystem, logger }) => {
+        try {
+            const [file] = await documentPicker.pickFiles({ allowsMultiple: false });
+            if (!file) {
+                return;
+            }
+            const taskId = createId();
+            dispatch(ratingsImportChanged({ status: 'reading', taskId, fraction: 0 }));
+            const nextState = await dispatch(createPreview(file, taskId));
+            if (selectIsTaskActive(getState(), taskId)) {
+                dispatch(ratingsImportChanged(nextState));
+            }
+            await fileSystem.releaseExternalFile(file);
+        } catch (error) {
+            logger.warn('Picking a ratings file failed', error);
+            dispatch(noticeShown(t('app.openFileFailed')));
+        }
+    };
+}
+
+/** Applies `plan` as one history entry. Cancelling reverts the part that was applied. */
+export function applyRatingsImport(
+    plan: ImportPlan,
+    resolution: ConflictResolution,
+): AppThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+        const batchId = createId();
+        const editCount = plan.additions.length + plan.conflicts.length;
+        const steps = [
+            { edits: plan.additions, applyEdits: applyInitialRatings },
+            // A kept conflict can still fill the track's other field.
+            {
+                edits: plan.conflicts,
+                applyEdits: resolution === 'overwrite' ? editRatings : applyInitialRatings,
+            },
+        ];
+        let appliedCount = 0;
+        let changedCount = 0;
+
+        dispatch(ratingsImportChanged({ status: 'applying', taskId: batchId, fraction: 0 }));
+        for (const { edits, applyEdits } of steps) {
+            await processInChunks(edits, (chunk) => {
+                if (selectIsTaskActive(getState(), batchId)) {
+                    changedCount += dispatch(applyEdits(chunk, 'import', batchId)).length;
+                    appliedCount += chunk.length;
+                    const fraction = appliedCount / editCount;
+                    dispatch(ratingsImportChanged({ status: 'applying', taskId: batchId, fraction }));
+                }
+            });
+        }
+        if (selectIsTaskActive(getState(), batchId)) {
+            dispatch(ratingsImportChanged({ status: 'applied', batchId, changedCount }));
+        } else {
+            await dispatch(revertHistoryEntry(batchId));
+        }
+    };
+}
+
+export function undoRatingsImport(batchId: string): AppThunk<Promise<void>> {
+    return async (dispatch) => {
+        dispatch(ratingsImportDismissed());
+        const count = await dispatch(revertHistoryEntry(batchId));
+        dispatch(noticeShown(t('importExport.import.undone', { count })));
+    };
+}

@@ -8,7 +8,8 @@ export const importExport = {
         hint: 'To get a Library.xml, choose File › Library › Export Library in Music or iTunes on your computer.',
         reading: 'Reading the file…',
         applying: 'Importing ratings…',
-        applied: { zero: 'No ratings changed', one: 'Imported 1 rating', other: 'Imported %{count} ratings' },
+        unchanged: 'No ratings changed',
+        applied: { one: 'Imported 1 rating', other: 'Imported %{count} ratings' },
         appliedHint: 'You can also undo this later, from History.',
         undo: 'Undo import',
         undone: {
@@ -34,11 +35,14 @@ export const importExport = {
         },
     },
     preview: {
-        summary: { one: '1 rated track', other: '%{count} rated tracks' },
+        summary: {
+            one: '%{matchedCount} of 1 rated track found',
+            other: '%{matchedCount} of %{count} rated tracks found',
+        },
         matched: 'Matched',
         matchedCaption: '%{newCount} new · %{sameCount} already the same',
         conflicting: 'Conflicting',
-        conflictingCaption: 'Matched, but you rated them differently',
+        conflictingCaption: 'Rated differently on this phone',
         unmatched: 'Unmatched',
         unmatchedCaption: 'Not found on this phone, so left out',
         resolutionTitle: 'When ratings conflict',

@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns/lightFormat';
+import { format } from 'date-fns/format';
 import { assertBackupSize, BACKUP_EXTENSION, type Backup } from '@/domain/backup/backup';
 import { encodeBackup } from '@/domain/backup/encodeBackup';
 import { readBackup } from '@/domain/backup/readBackup';
@@ -13,7 +13,7 @@ import { selectBackup, selectExportedRatings } from './selectors';
 import { writeChunks } from './writeChunks';
 
 function createDatedPath(baseName: string, extension: string): string {
-    return `${TEMPORARY_DIRECTORY}/${baseName} ${lightFormat(Date.now(), 'yyyy-MM-dd')}.${extension}`;
+    return `${TEMPORARY_DIRECTORY}/${baseName} ${format(Date.now(), 'yyyy-MM-dd')}.${extension}`;
 }
 
 function shareChunks(
@@ -22,12 +22,12 @@ function shareChunks(
     options?: ProgressOptions,
 ): AppThunk<Promise<void>> {
     return async (_dispatch, _getState, { fileSystem, shareSheet }) => {
+        // `file.path` is not unique, and a cancelled export may still be writing.
+        await withTemporaryPath(fileSystem, async (temporaryPath) => {
+            await writeChunks(fileSystem, temporaryPath, chunks, options);
+            await fileSystem.moveFile(temporaryPath, file.path);
+        });
         try {
-            // The dated path is not unique, and a cancelled export may still be writing.
-            await withTemporaryPath(fileSystem, async (temporaryPath) => {
-                await writeChunks(fileSystem, temporaryPath, chunks, options);
-                await fileSystem.moveFile(temporaryPath, file.path);
-            });
             await shareSheet.shareContent({ files: [file] });
         } finally {
             await fileSystem.deleteFile(file.path);

@@ -6,10 +6,11 @@ import { selectLibraryTrack } from '../library/selectors';
 import { selectAttachedLyrics } from '../lyrics/selectors';
 import { lyricsRemoved } from '../lyrics/slice';
 import { playlistTracksChanged } from '../playlistTracks/slice';
+import { playStatsStored } from '../playStats/slice';
+import { unresolvedReferencesChanged } from '../recovery/slice';
 import { scheduleUpdated, selectSchedules } from '../schedules/slice';
 import { selectTrackMatcher } from '../sharedLists/selectors';
 import type { AppThunk, RootState } from '../types';
-import { unresolvedReferencesChanged } from '../recovery/slice';
 import { attachMissingLyrics, mergePlayStats } from './mergeTrackData';
 
 function selectLocalTrackId(state: RootState, reference: TrackReference): string | undefined {
@@ -40,6 +41,7 @@ function replaceTrackIds(localIds: ReadonlyMap<string, string>): AppThunk<Promis
         }
         const playStats = listEntries(getState().playStats).filter(([trackId]) => localIds.has(trackId));
         await dispatch(mergePlayStats(playStats.map(([trackId, stats]) => [getLocalId(trackId), stats])));
+        dispatch(playStatsStored(playStats.map(([trackId]) => [trackId, undefined])));
     };
 }
 

@@ -5,6 +5,7 @@ import type { Rating } from '@/domain/ratings/rating';
 import { hasRatingValue } from '@/domain/ratingsFile/ratingsFile';
 import { scheduleDefinitionSchema } from '@/domain/schedules/schedule';
 import { selectLibraryTrack } from '../library/selectors';
+import { selectHasStarted } from '../lifecycle/slice';
 import { selectAttachedLyrics } from '../lyrics/selectors';
 import { selectShownRating } from '../ratings/selectors';
 import { selectSchedules } from '../schedules/slice';
@@ -79,4 +80,13 @@ export function selectExportedRatings(state: RootState): Rating[] {
         return shown ? { ...shown, trackId: ratingKey } : [];
     });
     return unlinkedRatings.concat(mergedRatings).filter(hasRatingValue);
+}
+
+export function selectHasRatings(state: RootState): boolean {
+    return Object.values(state.ratings).some((shard) => Object.values(shard).some(hasRatingValue));
+}
+
+/** The launch could not read the automatic backup that it needed. */
+export function selectHasRecoveryFailed(state: RootState): boolean {
+    return state.recovery.isPending && selectHasStarted(state);
 }

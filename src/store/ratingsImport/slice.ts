@@ -22,12 +22,16 @@ export const ratingsImportChanged = createAction<RatingsImportState>('ratingsImp
 /** Cancels a running import, or closes its preview or result. */
 export const ratingsImportDismissed = createAction('ratingsImport/ratingsImportDismissed');
 
+/** Closes a preview or a result. A running import continues. */
+export const importScreenClosed = createAction('ratingsImport/importScreenClosed');
+
 /** Avoids Immer, which would visit every edit of a plan. */
 export function ratingsImportReducer(
     state: RatingsImportState = initialState,
     action: UnknownAction,
 ): RatingsImportState {
-    if (ratingsImportDismissed.match(action)) {
+    const isRunning = 'taskId' in state;
+    if (ratingsImportDismissed.match(action) || (importScreenClosed.match(action) && !isRunning)) {
         return initialState;
     }
     return ratingsImportChanged.match(action) ? action.payload : state;

@@ -102,10 +102,13 @@ export function applyRatingsImport(
                 }
             });
         }
-        if (selectIsTaskActive(getState(), batchId)) {
+        if (!selectIsTaskActive(getState(), batchId)) {
+            await dispatch(revertHistoryEntry(batchId));
+        } else if (changedCount > 0) {
             dispatch(ratingsImportChanged({ status: 'applied', batchId, changedCount }));
         } else {
-            await dispatch(revertHistoryEntry(batchId));
+            dispatch(ratingsImportDismissed());
+            dispatch(noticeShown(t('importExport.import.unchanged')));
         }
     };
 }

@@ -1,4 +1,20 @@
-// SKELETON(backup): not implemented yet.
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import { ListRow } from '@/components/form/ListRow';
+import { t } from '@/i18n';
+import { useRootNavigation } from '@/screens/routes';
+import { selectHasRecoveryFailed } from '@/store/backup/selectors';
+import { useAppSelector } from '@/store/hooks';
+
 export function ImportExportRow() {
-    return null;
+    const navigation = useRootNavigation();
+    const hasRecoveryFailed = useAppSelector(selectHasRecoveryFailed);
+    return (
+        <ListRow
+            icon={ArrowDownUp}
+            title={t('importExport.title')}
+            caption={hasRecoveryFailed ? t('importExport.automatic.paused') : undefined}
+            captionColor="danger"
+            onPress={() => navigation.navigate('ImportExport')}
+        />
+    );
 }

@@ -1,0 +1,104 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { PropsWithChildren } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { Column, Fill, Row } from '@/components/Layout';
+import { RatingDisplay } from '@/components/rating/RatingDisplay';
+import { ListSheet } from '@/components/sheets/ListSheet';
+import { Caption, Label, TabLabel } from '@/components/Typography';
+import { getVisibleLove, type RatingEdit } from '@/domain/ratings/rating';
+import type { RatingsFileTrack } from '@/domain/ratingsFile/ratingsFile';
+import type { TrackQuery } from '@/domain/tracks/createTrackMatcher';
+import { t } from '@/i18n';
+import { useAppSelector } from '@/store/hooks';
+import { selectStars, selectVisibleLove } from '@/store/ratings/selectors';
+import { selectIsSyncEnabled } from '@/store/settings/slice';
+import { PAGE_MARGIN } from '@/theme';
+
+interface TrackListSheetProps<Item> {
+    title: string;
+    items: readonly Item[];
+    renderItem: ListRenderItem<Item>;
+}
+
+const RowContainer = styled(Row)`
+    padding: 9px ${PAGE_MARGIN}px;
+`;
+
+const Ratings = styled(Column)`
+    align-items: flex-end;
+`;
+
+function RatedRow({ track, children }: PropsWithChildren<{ track: TrackQuery }>) {
+    return (
+        <RowContainer $gap={10}>
+            <Fill $gap={2} accessible>
+                <Label numberOfLines={1}>{track.title}</Label>
+                <Caption numberOfLines={1}>{track.artist ?? t('common.unknownArtist')}</Caption>
+            </Fill>
+            <Ratings $gap={5}>{children}</Ratings>
+        </RowContainer>
+    );
+}
+
+function ConflictRow({ target, values }: RatingEdit) {
+    const isSyncEnabled = useAppSelector(selectIsSyncEnabled);
+    const stars = useAppSelector((state) => selectStars(state, target.ratingKey));
+    const love = useAppSelector((state) => selectVisibleLove(state, target.ratingKey));
+    const ratings = [
+        { ownerName: t('importExport.preview.ownRating'), stars, love },
+        {
+            ownerName: t('importExport.preview.fileRating'),
+            stars: values.stars ?? stars,
+            love: getVisibleLove(values.love ?? love, isSyncEnabled),
+        },
+    ];
+    return (
+        <RatedRow track={target}>
+            {ratings.map((rating) => (
+                <Row key={rating.ownerName} $gap={6}>
+                    <TabLabel aria-hidden>{rating.ownerName}</TabLabel>
+                    <RatingDisplay {...rating} />
+                </Row>
+            ))}
+        </RatedRow>
+    );
+}
+
+function TrackListSheet<Item>({ title, items, renderItem }: TrackListSheetProps<Item>) {
+    const { bottom } = useSafeAreaInsets();
+    return (
+        <ListSheet title={title} caption={t('history.trackCount', { count: items.length })}>
+            <FlashList
+                data={items}
+                renderItem={renderItem}
+                contentContainerStyle={{ paddingBottom: bottom + 16 }}
+            />
+        </ListSheet>
+    );
+}
+
+export function ConflictsSheet({ conflicts }: { conflicts: RatingEdit[] }) {
+    return (
+        <TrackListSheet
+            title={t('importExport.preview.conflicting')}
+            items={conflicts}
+            renderItem={({ item }) => <ConflictRow {...item} />}
+        />
+    );
+}
+
+export function UnmatchedSheet({ tracks }: { tracks: RatingsFileTrack[] }) {
+    const isSyncEnabled = useAppSelector(selectIsSyncEnabled);
+    return (
+        <TrackListSheet
+            title={t('importExport.preview.unmatched')}
+            items={tracks}
+            renderItem={({ item }) => (
+                <RatedRow track={item}>
+                    <RatingDisplay stars={item.stars} love={getVisibleLove(item.love, isSyncEnabled)} />
+                </RatedRow>
+            )}
+        />
+    );
+}

@@ -37,11 +37,12 @@ export function addListeners(startListening: StartListening): void {
     addMidiRenderListeners(startListening);
     addBankPreviewListeners(startListening);
     addLyricsListeners(startListening);
+    // Before the schedules, which would turn off a restored schedule whose track is not yet relinked.
+    addBackupListeners(startListening);
     addScheduleListeners(startListening);
     addSleepTimerListeners(startListening);
     addIncomingShareListeners(startListening);
     addCompanionListeners(startListening);
     addWatchListeners(startListening);
     addSuspendedQueueListeners(startListening);
-    addBackupListeners(startListening);
 }

@@ -52,6 +52,15 @@ test('a backup that is truncated at any byte is rejected', async () => {
     }
 });
 
+test('a flipped bit never reads as other content', async () => {
+    const expected = await readBytes(SAMPLE_BACKUP.bytes);
+    for (let flippedIndex = 0; flippedIndex < SAMPLE_BACKUP.bytes.length; flippedIndex++) {
+        const bytes = SAMPLE_BACKUP.bytes.map((byte, index) => (index === flippedIndex ? byte ^ 1 : byte));
+        const result = await readBytes(bytes).catch((error: unknown) => error);
+        expect(result).toEqual(result instanceof Error ? expect.any(BackupError) : expected);
+    }
+});
+
 test.each([
     ['a newer version', editSampleBackup('"version":1', '"version":2'), 'newerVersion'],
     ['another format', editSampleBackup('starling-backup', 'other'), 'notBackup'],

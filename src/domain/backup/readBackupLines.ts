@@ -1,4 +1,4 @@
-import { Gunzip } from 'fflate';
+import { Gunzip, ZipPassThrough } from 'fflate';
 import { readFileInChunks, type ProgressOptions } from '../files/fileChunks';
 import type { ReadableFile } from '../files/readableFile';
 import { createChunkDecoder } from '../text/decodeText';
@@ -12,10 +12,27 @@ const MAX_LINE_LENGTH = 16e6;
 const GZIP_SIGNATURE = 0x088b1f;
 const GZIP_SIGNATURE_MASK = 0xffffff;
 const UINT32_SIZE = 4;
+const TRAILER_SIZE = 2 * UINT32_SIZE;
 
 async function readUint32(file: ReadableFile, position: number): Promise<number> {
     const bytes = await file.readRange(position, UINT32_SIZE);
     return bytes.reduceRight((value, byte) => value * 256 + byte, 0);
+}
+
+/** A gzip file ends with the CRC-32 and the size of its content, which `Gunzip` does not verify. */
+async function verifyTrailer(file: ReadableFile, { crc, size }: ZipPassThrough): Promise<void> {
+    const expectedCrc = await readUint32(file, file.size - TRAILER_SIZE);
+    const expectedSize = await readUint32(file, file.size - UINT32_SIZE);
+    if (crc >>> 0 !== expectedCrc || size !== expectedSize) {
+        throw new BackupError('corrupt', `The content of ${file.name} does not match its gzip trailer`);
+    }
+}
+
+/** This stream is fflate's only public CRC-32. */
+function createChecksum(): ZipPassThrough {
+    const checksum = new ZipPassThrough('content');
+    checksum.ondata = () => undefined;
+    return checksum;
 }
 
 /** Passes each decompressed line to `processLine`. If that throws, the file counts as corrupt. */
@@ -25,20 +42,20 @@ export async function readBackupLines(
     processLine: (line: string) => void,
 ): Promise<void> {
     const signature = (await readUint32(file, 0)) & GZIP_SIGNATURE_MASK;
-    if (file.size < UINT32_SIZE || signature !== GZIP_SIGNATURE) {
+    if (file.size < TRAILER_SIZE || signature !== GZIP_SIGNATURE) {
         throw new BackupError('notBackup', `${file.name} has no gzip header`);
     }
     const decodeChunk = createChunkDecoder();
+    const checksum = createChecksum();
     let incompleteLine = '';
-    let contentSize = 0;
 
     const gunzip = new Gunzip((bytes, isLast) => {
-        contentSize += bytes.length;
-        assertBackupSize(contentSize);
+        checksum.push(bytes, isLast);
+        assertBackupSize(checksum.size);
         const lines = (incompleteLine + decodeChunk(bytes, isLast)).split('\n');
         incompleteLine = lines.pop() ?? '';
-        if (incompleteLine.length > MAX_LINE_LENGTH) {
-            throw new BackupError('corrupt', `A line exceeds ${MAX_LINE_LENGTH} characters`);
+        if (incompleteLine.length > (isLast ? 0 : MAX_LINE_LENGTH)) {
+            throw new BackupError('corrupt', `No line break after ${incompleteLine.length} characters`);
         }
         lines.forEach(processLine);
     });
@@ -49,10 +66,5 @@ export async function readBackupLines(
             throw error instanceof BackupError ? error : new BackupError('corrupt', String(error));
         }
     });
-
-    // A gzip file ends with the size of its content, which fflate does not verify.
-    const expectedSize = await readUint32(file, file.size - UINT32_SIZE);
-    if (contentSize !== expectedSize || incompleteLine !== '') {
-        throw new BackupError('corrupt', `${file.name} is truncated after ${contentSize} bytes of content`);
-    }
+    await verifyTrailer(file, checksum);
 }

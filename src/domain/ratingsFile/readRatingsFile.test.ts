@@ -15,7 +15,6 @@ import { RATINGS_CHUNK_SIZE, readRatingsFile } from './readRatingsFile';
 
 const EXPECTED = readJsonFixture<Record<string, { description: string }>>('ratings', 'expected.json');
 const CLEAN_CSV = 'title,artist,stars,love\n"Near, ""Far""",Oda,4,love\nLichen,Oda,0,none\n';
-const LARGE_FILE_TIMEOUT_MS = 60_000;
 
 const readBytes = (bytes: Uint8Array) => readRatingsFile(createReadableFile('ratings', bytes));
 const readText = (text: string) => readBytes(encodeText(text));
@@ -115,19 +114,15 @@ describe('CSV', () => {
 });
 
 describe('streaming', () => {
-    test(
-        'a 50,000-track Library.xml is read in small ranges',
-        async () => {
-            const file = createLibraryFile(50_000);
-            const readRange = jest.spyOn(file, 'readRange');
+    test('a 50,000-track Library.xml is read in small ranges', async () => {
+        const file = createLibraryFile(50_000);
+        const readRange = jest.spyOn(file, 'readRange');
 
-            const tracks = await readRatingsFile(file);
+        const tracks = await readRatingsFile(file);
 
-            expect(tracks.filter(({ title }, index) => title === `青 & ${index}`)).toHaveLength(50_000);
-            expect(Math.max(...readRange.mock.calls.map(([, length]) => length))).toBe(RATINGS_CHUNK_SIZE);
-        },
-        LARGE_FILE_TIMEOUT_MS,
-    );
+        expect(tracks.filter(({ title }, index) => title === `青 & ${index}`)).toHaveLength(50_000);
+        expect(Math.max(...readRange.mock.calls.map(([, length]) => length))).toBe(RATINGS_CHUNK_SIZE);
+    });
 
     test('progress is reported after each range', async () => {
         const file = createLibraryFile(500);
@@ -159,12 +154,8 @@ describe('rejections', () => {
         expect(file.readRange).not.toHaveBeenCalled();
     });
 
-    test(
-        'a file over the track limit is rejected',
-        async () => {
-            const text = `title,artist,stars\n${'a,b,1\n'.repeat(MAX_RATINGS_FILE_TRACK_COUNT + 1)}`;
-            await expect(readText(text)).rejects.toMatchObject({ reason: 'tooManyTracks' });
-        },
-        LARGE_FILE_TIMEOUT_MS,
-    );
+    test('a file over the track limit is rejected', async () => {
+        const text = `title,artist,stars\n${'a,b,1\n'.repeat(MAX_RATINGS_FILE_TRACK_COUNT + 1)}`;
+        await expect(readText(text)).rejects.toMatchObject({ reason: 'tooManyTracks' });
+    });
 });

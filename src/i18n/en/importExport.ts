@@ -92,7 +92,7 @@ export const importExport = {
         corrupt: 'This backup is incomplete or damaged. Copy it again, or choose another one.',
         newerVersion: 'This backup is from a newer version of Starling. Update the app to restore it.',
         tooLarge: 'A backup can hold up to %{maxSize}.',
-        other: 'Check that your phone has free space, and try again.',
+        fileError: 'Check that your phone has free space, and try again.',
     },
     automatic: {
         title: 'Automatic backup',

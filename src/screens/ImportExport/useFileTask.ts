@@ -7,7 +7,7 @@ type FileTaskName = 'export' | 'backup' | 'readBackup' | 'restore';
 export type FileTaskState =
     | { status: 'idle' }
     | { status: 'running'; name: FileTaskName; fraction: number }
-    | { status: 'failed'; name: FileTaskName; reason: BackupErrorReason | 'other' };
+    | { status: 'failed'; name: FileTaskName; reason: BackupErrorReason | 'fileError' };
 
 export interface FileTask {
     state: FileTaskState;
@@ -42,7 +42,7 @@ export function useFileTask(): FileTask {
                 showState({
                     status: 'failed',
                     name,
-                    reason: error instanceof BackupError ? error.reason : 'other',
+                    reason: error instanceof BackupError ? error.reason : 'fileError',
                 });
                 return undefined;
             }

@@ -1,10 +1,9 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import { updateEntries, type ShardedMap } from '@/domain/collections/shardedMap';
+import { updateEntries, type EntryUpdate, type ShardedMap } from '@/domain/collections/shardedMap';
 import type { PlayStats } from '@/domain/tracks/playStats';
 import { importedTrackDeleted } from '../importedTracks/slice';
 
-export const playStatsStored =
-    createAction<[trackId: string, stats: PlayStats][]>('playStats/playStatsStored');
+export const playStatsStored = createAction<EntryUpdate<PlayStats>[]>('playStats/playStatsStored');
 
 /** Play counts by track id. They are kept apart from tracks, so that a play changes no track list. */
 export function playStatsReducer(

@@ -41,6 +41,8 @@ const slice = createSlice({
     extraReducers: (builder) =>
         builder.addCase(storageOpened, (state, { payload: { wasEmpty, hadCorruptRows } }) => {
             state.isPending ||= wasEmpty || hadCorruptRows;
+            // The corrupt row may have held this flag.
+            state.isBackupStale ||= hadCorruptRows;
         }),
 });
 

@@ -18,7 +18,7 @@ import { SyncScreen } from './Sync';
 import { WebDavSetupScreen } from './WebDavSetup';
 import { useOpenedFileNavigation } from './Files/useOpenedFileNavigation';
 import { useIncomingShareNavigation } from './ImportShare/useIncomingShareNavigation';
-import { useWidgetLinkNavigation } from './NowPlaying/useWidgetLinkNavigation';
+import { useNowPlayingLinks } from './NowPlaying/useNowPlayingLinks';
 import type { RootStackParams } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -29,7 +29,7 @@ const FROM_BOTTOM = { animation: 'slide_from_bottom', animationDuration: 280 } a
 export function RootNavigator() {
     useOpenedFileNavigation();
     useIncomingShareNavigation();
-    useWidgetLinkNavigation();
+    useNowPlayingLinks();
 
     return (
         <Stack.Navigator screenOptions={{ headerShown: false }}>

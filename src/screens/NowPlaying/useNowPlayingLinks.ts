@@ -5,9 +5,11 @@ import { linkOpened } from '@/store/lifecycle/actions';
 import { useRootNavigation } from '../routes';
 
 const WIDGET_URL = 'starlingplayer://now-playing';
+/** track-player opens the app with this URL on Android. */
+const PLAYBACK_NOTIFICATION_URL = 'trackplayer://notification.click';
 
-/** Returns to Now Playing when a tap on the widget opens the app. */
-export function useWidgetLinkNavigation(): void {
+/** Returns to Now Playing when a tap on the widget or the playback notification opens the app. */
+export function useNowPlayingLinks(): void {
     const dispatch = useAppDispatch();
     const navigation = useRootNavigation();
 
@@ -15,7 +17,7 @@ export function useWidgetLinkNavigation(): void {
         const listener = {
             actionCreator: linkOpened,
             effect({ payload: url }: ReturnType<typeof linkOpened>) {
-                if (url === WIDGET_URL) {
+                if (url === WIDGET_URL || url === PLAYBACK_NOTIFICATION_URL) {
                     navigation.navigate('NowPlaying', undefined, { pop: true });
                 }
             },

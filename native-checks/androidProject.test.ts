@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { DOMParser } from '@xmldom/xmldom';
+import { name as appName } from '../app.json';
 import { listCaptures, listProjectFiles, readProjectFile, ROOT_DIRECTORY } from './support/projectFiles';
 import { getPackageAssets } from './support/xcodeProject';
 
@@ -67,9 +68,10 @@ describe('the manifest', () => {
     test('declares exactly the activities, receivers and services that the Kotlin code has', () => {
         const expected = KOTLIN_PATHS.filter((filePath) => COMPONENT_CLASS.test(readProjectFile(filePath)));
 
-        const declared = components.map(
-            (component) => `${PACKAGE_DIRECTORY}${getName(component)?.replaceAll('.', '/')}.kt`,
-        );
+        const declared = components
+            .map(getName)
+            .filter((name) => name?.startsWith('.'))
+            .map((name) => `${PACKAGE_DIRECTORY}${name?.replaceAll('.', '/')}.kt`);
 
         expect(declared.sort()).toEqual(expected.sort());
     });
@@ -135,4 +137,22 @@ test('Gradle bundles the same package files as the iOS app', () => {
 
 test('a release build is not signed with the debug key', () => {
     expect(appGradleText).not.toContain('signingConfigs.debug');
+});
+
+test('MainActivity renders the component that index.js registers', () => {
+    expect(readProjectFile(`${PACKAGE_DIRECTORY}/MainActivity.kt`)).toContain(
+        `getMainComponentName(): String = "${appName}"`,
+    );
+});
+
+test('Kotlin starts exactly the headless tasks that the services register', () => {
+    const listTaskNames = (filePaths: string[]) =>
+        filePaths
+            .flatMap((filePath) => listCaptures(readProjectFile(filePath), /TASK_NAME = ["'](\w+)/g))
+            .sort();
+
+    const startedNames = listTaskNames(KOTLIN_PATHS);
+
+    expect(startedNames).not.toEqual([]);
+    expect(startedNames).toEqual(listTaskNames(listProjectFiles('src/services', /\.ts$/)));
 });

@@ -18,6 +18,7 @@
     <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
+    <!-- react-native-fs reads a library song's size through its path, which Android 10 allows only with legacy storage. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="true"
@@ -26,6 +27,7 @@
         android:fullBackupContent="@xml/backup_rules"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
+        android:requestLegacyExternalStorage="true"
         android:supportsRtl="true"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}">
@@ -91,5 +93,11 @@
         <receiver
             android:name=".companion.WidgetRatingReceiver"
             android:exported="false" />
+
+        <!-- track-player exports its service, but system controls use the media session, and only the app starts it. -->
+        <service
+            android:name="com.doublesymmetry.trackplayer.service.MusicService"
+            android:exported="false"
+            tools:replace="android:exported" />
     </application>
 </manifest>

@@ -9,15 +9,7 @@ import type { NotificationEventHandler, Notifications } from './Notifications';
 /** Equals `TASK_NAME` in TimeZoneReceiver.kt. */
 const TIME_ZONE_TASK_NAME = 'StarlingTimeZoneChanged';
 
-/** On iOS, notifee emits each event one second late, including the tap that launched the app. */
-const IOS_LAUNCH_EVENT_DELAY_MS = 1200;
-
-function waitUntil(epochMs: number): Promise<void> {
-    return new Promise((resolve) => setTimeout(resolve, Math.max(0, epochMs - Date.now())));
-}
-
 export function createDeviceNotifications(): Notifications {
-    const createdAt = Date.now();
     let eventHandler: NotificationEventHandler | undefined;
     let pressedOccurrence: Occurrence | null = null;
 
@@ -31,11 +23,8 @@ export function createDeviceNotifications(): Notifications {
         }
     }
 
-    /** Under the iOS scene life cycle, and at times on Android, only the press event reports the tap. */
+    /** On Android, at times only the press event reports the tap. On iOS that event is 2 seconds late. */
     async function getLaunchOccurrence(): Promise<Occurrence | null> {
-        if (Platform.OS === 'ios') {
-            await waitUntil(createdAt + IOS_LAUNCH_EVENT_DELAY_MS);
-        }
         const initialNotification = await notifee.getInitialNotification();
         return pressedOccurrence ?? parseNotificationId(initialNotification?.notification.id);
     }

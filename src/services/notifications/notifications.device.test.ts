@@ -98,26 +98,17 @@ test("the time-zone receiver's headless task reaches the event handler", async (
 });
 
 describe('the launch occurrence', () => {
-    beforeEach(() => jest.useFakeTimers());
-
     test('comes from the initial notification', async () => {
         nativeModule.getInitialNotification.mockResolvedValueOnce({ notification: NOTIFICATION });
 
-        const launchOccurrence = createDeviceNotifications().getLaunchOccurrence();
-        await jest.runAllTimersAsync();
-
-        expect(await launchOccurrence).toEqual(OCCURRENCE);
+        expect(await createDeviceNotifications().getLaunchOccurrence()).toEqual(OCCURRENCE);
     });
 
-    test('comes from the press event, which is a second late on iOS', async () => {
-        const launchOccurrence = createDeviceNotifications().getLaunchOccurrence();
+    test('comes from an earlier press event if there is no initial notification', async () => {
+        const notifications = createDeviceNotifications();
 
-        if (!isAndroid) {
-            await jest.advanceTimersByTimeAsync(1000);
-        }
         emitNativeEvent(EventType.PRESS);
-        await jest.runAllTimersAsync();
 
-        expect(await launchOccurrence).toEqual(OCCURRENCE);
+        expect(await notifications.getLaunchOccurrence()).toEqual(OCCURRENCE);
     });
 });

@@ -24,10 +24,11 @@ export function listConfigurations(targetName: string) {
     return getTarget(targetName).props.buildConfigurationList.props.buildConfigurations;
 }
 
-/** Returns sorted paths that are relative to the repository. */
+/** Returns sorted paths that are relative to the repository, without the files that CocoaPods generates. */
 export function listBuildFilePaths(buildFiles: PBXBuildFile[]): string[] {
     return buildFiles
         .map(({ props }) => path.relative(ROOT_DIRECTORY, (props.fileRef as PBXFileReference).getRealPath()))
+        .filter((filePath) => !filePath.includes('/Pods/'))
         .sort();
 }
 

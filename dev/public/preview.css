@@ -117,6 +117,12 @@ body {
     font: inherit;
 }
 
+/* A covered screen keeps its layout, as on a phone. Otherwise its lists would lose their scroll position. */
+.phone [aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    visibility: hidden;
+}
+
 /* In a phone-sized window the app fills the screen, and the panel is below it. */
 @media (max-width: 480px) {
     .page {

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import type { AccessibilityActionEvent } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
@@ -53,13 +54,20 @@ const Summary = styled(Touchable)`
     padding: 8px 4px 8px 8px;
 `;
 
+/** On a narrower screen, artwork beside the stars would leave too little of the title. */
+const MIN_SCREEN_WIDTH_FOR_ARTWORK = 360;
+
+function RowArtwork({ track }: { track: Track }) {
+    return useSafeAreaFrame().width >= MIN_SCREEN_WIDTH_FOR_ARTWORK && <Artwork track={track} />;
+}
+
 export const TrackRow = memo(function TrackRow({
     track,
     onPress,
     onLongPress,
     caption = track.artist ?? t('common.unknownArtist'),
     captionLineCount = 1,
-    leading = <Artwork track={track} />,
+    leading = <RowArtwork track={track} />,
     trailing,
     isHighlighted,
     screenReaderActions = [],

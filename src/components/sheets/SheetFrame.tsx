@@ -4,11 +4,11 @@ import BottomSheet, {
     type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { t } from '@/i18n';
 import { radii } from '@/theme';
+import { useAndroidBackButton } from '../screen/useAndroidBackButton';
 import { SHEET_ANIMATION_MS, useCurrentSheet } from './SheetProvider';
 
 const ANIMATION = { duration: SHEET_ANIMATION_MS };
@@ -39,16 +39,7 @@ export function SheetFrame(props: BottomSheetProps) {
         }
     }, [isClosing]);
 
-    useEffect(() => {
-        if (Platform.OS !== 'android' || isClosing) {
-            return;
-        }
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            closeSheet();
-            return true;
-        });
-        return () => subscription.remove();
-    }, [isClosing, closeSheet]);
+    useAndroidBackButton(!isClosing, closeSheet);
 
     return (
         <BottomSheet

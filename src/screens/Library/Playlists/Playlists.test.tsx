@@ -9,8 +9,9 @@ import {
     openTab,
     renderLibrary,
 } from '@dev/testing/library';
-import { advanceTime } from '@dev/testing/renderApp';
+import { advanceTime, runEvent } from '@dev/testing/renderApp';
 import { RESCAN_DEBOUNCE_MS } from '@/store/library/listeners';
+import { saveSharedList } from '@/store/sharedLists/thunks';
 
 /** Creates the playlist Mix with Lichen and Canopy, and stays on its page. */
 async function renderPlaylistPage() {
@@ -132,4 +133,15 @@ test('"Import shared ratings" opens Import Share', async () => {
     await pressButton('Import shared ratings');
 
     expect(screen.getByRole('heading', { name: 'Import Share' })).toBeOnTheScreen();
+});
+
+test('a shared list opens from Playlists', async () => {
+    const { store } = await renderLibrary();
+    const items = [{ title: 'Pier Nine', artist: 'Harbor Lights', stars: 5, love: 'none' as const }];
+    await runEvent(() => store.dispatch(saveSharedList({ id: 'list', label: 'Maya', receivedAt: 0, items })));
+    await openTab('Playlists');
+
+    await pressButton('Shared from Maya');
+
+    expect(screen.getByText('Pier Nine')).toBeOnTheScreen();
 });

@@ -1,13 +1,13 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Star from 'lucide-react-native/icons/star';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useMemo } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useMemo } from 'react';
 import styled from 'styled-components/native';
 import { Chip } from '@/components/buttons/Chip';
 import { IconButton } from '@/components/buttons/IconButton';
 import { Fill, Row } from '@/components/Layout';
+import { useAndroidBackButton } from '@/components/screen/useAndroidBackButton';
 import { useOpenSheet } from '@/components/sheets/SheetProvider';
 import { COMPACT_FONT_SCALE, Heading } from '@/components/Typography';
 import type { Track } from '@/domain/tracks/track';
@@ -21,21 +21,6 @@ const Bar = styled(Row)`
     min-height: 52px;
     padding: 0 4px;
 `;
-
-function useAndroidBackButton(onPress: () => void): void {
-    useFocusEffect(
-        useCallback(() => {
-            if (Platform.OS !== 'android') {
-                return;
-            }
-            const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-                onPress();
-                return true;
-            });
-            return () => subscription.remove();
-        }, [onPress]),
-    );
-}
 
 /** Replaces the title bar in selection mode. "Select all" selects `listedTracks`. */
 export function SelectionBar({
@@ -52,7 +37,7 @@ export function SelectionBar({
     const isEmpty = tracks.length === 0;
     const areAllSelected = !isEmpty && listedTracks.every((track) => selectedTracks?.has(track.id));
     const title = t('browse.selection.count', { count: tracks.length });
-    useAndroidBackButton(endSelection);
+    useAndroidBackButton(useIsFocused(), endSelection);
 
     return (
         <Bar>

@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `isEnabled`, Android's back button calls `onPress` instead of closing the screen. */
+export function useAndroidBackButton(isEnabled: boolean, onPress: () => void): void {
+    useEffect(() => {
+        if (Platform.OS !== 'android' || !isEnabled) {
+            return;
+        }
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            onPress();
+            return true;
+        });
+        return () => subscription.remove();
+    }, [isEnabled, onPress]);
+}

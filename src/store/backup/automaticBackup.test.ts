@@ -1,9 +1,12 @@
 import { editSampleBackup, encodeBackupFile, SAMPLE_BACKUP } from '@dev/testing/backups';
 import { createTestDevice, SETTLE_MS, type TestDevice } from '@dev/testing/createTestDevice';
+import { importFiles } from '@dev/testing/importFiles';
+import { saveTestSchedule } from '@dev/testing/schedules';
 import { getStarsByTitle, getTrackByTitle, launchWithSongs } from '@dev/testing/tracks';
 import { readBackup } from '@/domain/backup/readBackup';
 import { listValues } from '@/domain/collections/shardedMap';
 import { createReadableFile } from '@/domain/files/readableFile';
+import { createTrackTarget } from '@/domain/schedules/scheduleTarget';
 import type { AppStore } from '../createStore';
 import { setStars } from '../ratings/tapThunks';
 import { selectSchedules } from '../schedules/slice';
@@ -148,6 +151,19 @@ describe('recovery', () => {
         const store = await (await createRestoredDevice(SAMPLE_BACKUP.bytes)).launchApp();
         const expectedIds = ['Lichen', 'Canopy'].map((title) => getTrackByTitle(store, title).id);
         expect(store.getState().playlistTracks.sunrise).toEqual(expectedIds);
+    });
+
+    test('a recovered schedule stays on until its imported file is adopted', async () => {
+        const { device, services, store } = await launchWithSongs(TITLES);
+        await importFiles(device, store, ['audio/no_tags.mp3']);
+        saveTestSchedule(store, createTrackTarget(getTrackByTitle(store, 'no_tags')));
+        await leaveAndReturn(device);
+        device.killApp();
+        await services.storage.removeMany(await services.storage.getAllKeys());
+
+        const recoveredStore = await device.launchApp();
+
+        expect(selectSchedules(recoveredStore.getState())).toMatchObject([{ enabled: true }]);
     });
 
     test('a recovered schedule stays on when its track has another id', async () => {

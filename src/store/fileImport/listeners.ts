@@ -8,7 +8,7 @@ import type { StartListening } from '../types';
 import { waitForState } from '../waitForState';
 import { importBatch } from './importBatch';
 import { deleteUnusedFiles, reconcileImportedFiles } from './reconcileImportedFiles';
-import { filesQueued, shouldShowFilesChanged } from './slice';
+import { filesQueued, filesReconciled, shouldShowFilesChanged } from './slice';
 
 /** Joins several deletions into one cleanup. */
 const CLEANUP_DEBOUNCE_MS = 100;
@@ -19,7 +19,10 @@ export function addFileImportListeners(startListening: StartListening): void {
 
     startListening({
         actionCreator: appStarted,
-        effect: (_action, { dispatch }) => enqueueTask(() => dispatch(reconcileImportedFiles())),
+        effect: async (_action, { dispatch }) => {
+            await enqueueTask(() => dispatch(reconcileImportedFiles()));
+            dispatch(filesReconciled());
+        },
     });
 
     startListening({

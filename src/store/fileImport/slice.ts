@@ -15,6 +15,8 @@ interface FileImportState {
     outcomeCounts: OutcomeCounts;
     /** Another app opened a file in Starling, and Files has not been shown yet. */
     shouldShowFiles: boolean;
+    /** Until the launch has reconciled them, an audio file may lack its track. */
+    areFilesReconciled: boolean;
 }
 
 const NO_IMPORT = {
@@ -24,7 +26,7 @@ const NO_IMPORT = {
     outcomeCounts: { imported: 0, attached: 0, duplicate: 0, refused: 0, cancelled: 0 },
 };
 
-const initialState: FileImportState = { ...NO_IMPORT, shouldShowFiles: false };
+const initialState: FileImportState = { ...NO_IMPORT, shouldShowFiles: false, areFilesReconciled: false };
 
 function isImporting(state: FileImportState): boolean {
     return state.processedCount < state.totalCount;
@@ -52,17 +54,27 @@ const slice = createSlice({
         importSummaryDismissed(state) {
             Object.assign(state, NO_IMPORT);
         },
+        filesReconciled(state) {
+            state.areFilesReconciled = true;
+        },
         shouldShowFilesChanged(state, action: PayloadAction<boolean>) {
             state.shouldShowFiles = action.payload;
         },
     },
     selectors: {
+        selectAreFilesReconciled: (state) => state.areFilesReconciled,
         selectIsImporting: isImporting,
         selectIsImportCancelled: (state) => state.pendingCancelCount > 0,
     },
 });
 
 export const fileImportReducer = slice.reducer;
-export const { filesQueued, fileProcessed, importCancelled, importSummaryDismissed, shouldShowFilesChanged } =
-    slice.actions;
-export const { selectIsImporting, selectIsImportCancelled } = slice.selectors;
+export const {
+    filesQueued,
+    filesReconciled,
+    fileProcessed,
+    importCancelled,
+    importSummaryDismissed,
+    shouldShowFilesChanged,
+} = slice.actions;
+export const { selectAreFilesReconciled, selectIsImporting, selectIsImportCancelled } = slice.selectors;

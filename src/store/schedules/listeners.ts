@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { createTaskQueue } from '@/domain/async/createTaskQueue';
+import { selectAreFilesReconciled } from '../fileImport/slice';
 import { selectLibraryStatus, selectLibraryTracks } from '../library/selectors';
 import { appForegrounded, appLaunched, appStarted } from '../lifecycle/actions';
 import { selectHasStarted } from '../lifecycle/slice';
@@ -23,6 +24,7 @@ const requiresRegistration = isAnyOf(appStarted, appForegrounded, triggerRegistr
 const haveSchedulesChanged = matchStateChange(selectSchedules);
 const haveTargetsChanged = matchStateChange(
     selectHasStarted,
+    selectAreFilesReconciled,
     selectLibraryStatus,
     selectLibraryTracks,
     selectPlaylistSummaries,

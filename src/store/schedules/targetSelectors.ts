@@ -6,12 +6,13 @@ import {
     type ScheduleTarget,
 } from '@/domain/schedules/scheduleTarget';
 import type { Track } from '@/domain/tracks/track';
+import { selectAreFilesReconciled } from '../fileImport/slice';
 import { selectIsLibrarySettled, selectLibraryStatus, selectLibraryTracks } from '../library/selectors';
 import { selectPlaylistSummaries, selectPlaylistTracks } from '../playlists/selectors';
 import { selectTrack } from '../tracks/selectors';
 import type { RootState } from '../types';
 
-export type TargetStatus = 'available' | 'missing' | 'libraryLoading' | 'libraryUnavailable';
+export type TargetStatus = 'available' | 'missing' | 'loading' | 'libraryUnavailable';
 
 function selectTargetPlaylist(state: RootState, target: ScheduleTarget): PlaylistSummary | undefined {
     return selectPlaylistSummaries(state).find((playlist) =>
@@ -39,10 +40,14 @@ export function selectTargetStatus(state: RootState, target: ScheduleTarget): Ta
     if (selectTargetName(state, target) !== undefined) {
         return 'available';
     }
+    // After a recovery from a backup, imported files become tracks again later than the schedules return.
+    if (target.targetType === 'track' && !isLibraryTarget(target) && !selectAreFilesReconciled(state)) {
+        return 'loading';
+    }
     // An empty scan proves no deletion: an unmounted card or an unfinished restore gives the same result.
     const isLibraryComplete = selectLibraryStatus(state) === 'ready' && selectLibraryTracks(state).length > 0;
     if (!isLibraryTarget(target) || isLibraryComplete) {
         return 'missing';
     }
-    return selectIsLibrarySettled(state) ? 'libraryUnavailable' : 'libraryLoading';
+    return selectIsLibrarySettled(state) ? 'libraryUnavailable' : 'loading';
 }

@@ -6,7 +6,7 @@ import { encodeText } from '../text/encodeText';
 import { assertBackupSize, type Backup } from './backup';
 import { BACKUP_FORMAT, BACKUP_VERSION, toRatingRow, type BackupLine } from './backupFormat';
 
-const ITEMS_PER_LINE = 500;
+const ITEMS_PER_LINE = 250;
 
 /** An empty list has one chunk, so that an empty playlist still gets a line. */
 function splitItems<Item>(items: Item[]): Item[][] {

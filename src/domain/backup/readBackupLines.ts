@@ -5,7 +5,7 @@ import { createChunkDecoder } from '../text/decodeText';
 import { assertBackupSize, BackupError } from './backup';
 
 /** Deflate expands at most about 1,000 times, so this also bounds the output of one chunk. */
-const COMPRESSED_CHUNK_SIZE = 16 * 1024;
+const COMPRESSED_CHUNK_SIZE = 8 * 1024;
 const MAX_LINE_LENGTH = 16e6;
 
 /** The bytes 1f 8b 08, read as a little-endian integer. */

@@ -14,8 +14,8 @@ export interface CsvHeader extends Record<keyof RatingsFileTrack, number> {
 }
 
 const MAX_RATING = 100;
-const MISSING_VALUE = /^(|-|#?n\/?a|null|none|unrated)$/i;
-const NUMERIC_RATING = /^(-?\d+(?:[.,]\d+)?)\s*(?:stars?)?$/i;
+const MISSING_VALUE = /^(|-|#?n\/?a|nan|null|none|unrated)$/i;
+const NUMERIC_RATING = /^(-?\d+(?:[.,]\d+)?(?:e[+-]?\d+)?)\s*(?:stars?)?$/i;
 const STAR_GLYPHS = /^(★{0,5})☆*$/;
 const LOVE_SPELLINGS: [Love, RegExp][] = [
     ['none', MISSING_VALUE],

@@ -50,6 +50,7 @@ describe('CSV', () => {
         ],
         ['other letter case', CLEAN_CSV.replace('title,artist', 'TITLE,Artist').replaceAll('love', 'LOVE')],
         ['CR line breaks', CLEAN_CSV.replaceAll('\n', '\r')],
+        ['scientific notation', CLEAN_CSV.replace('0', 'NaN').replace('4', '4.0E+00')],
         ['star characters', CLEAN_CSV.replace('4', '★★★★☆').replace('0', 'N/A')],
     ])('a file with %s gives the result of a clean one', async (_variant, text) => {
         expect(await readText(text)).toEqual(await readText(CLEAN_CSV));

@@ -3,7 +3,7 @@ export const importExport = {
     sections: { ratings: 'Ratings', backup: 'Backup' },
     import: {
         title: 'Import ratings',
-        caption: 'From an iTunes or Music Library.xml, or a CSV file',
+        caption: 'From a Library.xml or a CSV file',
         waitingForLibrary: 'Available once your library has loaded',
         hint: 'To get a Library.xml, choose File › Library › Export Library in Music or iTunes on your computer.',
         reading: 'Reading the file…',
@@ -48,8 +48,8 @@ export const importExport = {
         resolutionTitle: 'When ratings conflict',
         keepExisting: 'Keep my ratings',
         overwrite: "Use the file's ratings",
-        ownRating: 'You',
-        fileRating: 'File',
+        ownRating: 'Now',
+        fileRating: 'With file',
         confirm: 'Import',
         noMatches: {
             title: 'None of these tracks is on this phone',

@@ -45,8 +45,8 @@ describe('import', () => {
     test('a conflict is listed with both ratings', async () => {
         await openPreview();
         await pressButton('Conflicting');
-        expect(screen.getByLabelText('You · 3 stars')).toBeOnTheScreen();
-        expect(screen.getByLabelText('File · 5 stars')).toBeOnTheScreen();
+        expect(screen.getByLabelText('Now · 3 stars')).toBeOnTheScreen();
+        expect(screen.getByLabelText('With file · 5 stars')).toBeOnTheScreen();
     });
 
     test('existing ratings win by default', async () => {

@@ -1,4 +1,4 @@
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import Archive from 'lucide-react-native/icons/archive';
 import { ListRow } from '@/components/form/ListRow';
 import { t } from '@/i18n';
 import { useRootNavigation } from '@/screens/routes';
@@ -10,7 +10,7 @@ export function ImportExportRow() {
     const hasRecoveryFailed = useAppSelector(selectHasRecoveryFailed);
     return (
         <ListRow
-            icon={ArrowDownUp}
+            icon={Archive}
             title={t('importExport.title')}
             caption={hasRecoveryFailed ? t('importExport.automatic.paused') : undefined}
             captionColor="danger"

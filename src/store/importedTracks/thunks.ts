@@ -1,12 +1,13 @@
 import { getEntry } from '@/domain/collections/shardedMap';
 import { renameTrack, type Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
+import { selectLibraryStatus } from '../library/selectors';
 import { trackLyricsDeleted } from '../lyrics/slice';
 import { noticeShown } from '../notice/slice';
 import { deleteRating } from '../ratings/thunks';
 import { flushStorage } from '../storage/thunks';
 import { selectAllTracks } from '../tracks/selectors';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
 import { importedTrackDeleted, importedTracksStored } from './slice';
 
 export function renameImportedTrack(trackId: string, title: string): AppThunk {
@@ -19,8 +20,18 @@ export function renameImportedTrack(trackId: string, title: string): AppThunk {
     };
 }
 
+/** Until a scan succeeds, the library may hold a song with any key. */
+function selectMayBeShared(state: RootState, ratingKey: string): boolean {
+    const status = selectLibraryStatus(state);
+    return (
+        status === 'scanning' ||
+        status === 'failed' ||
+        selectAllTracks(state).some((track) => track.ratingKey === ratingKey)
+    );
+}
+
 /**
- * Deletes the file of `track`, its lyrics, and its rating unless another track shares it. The file goes
+ * Deletes the file of `track`, its lyrics, and its rating unless another track may share it. The file goes
  * first: after a kill, the next launch drops a track without a file, but would adopt a file without a track.
  */
 export function deleteImportedTrack(track: Track): AppThunk<Promise<void>> {
@@ -36,7 +47,7 @@ export function deleteImportedTrack(track: Track): AppThunk<Promise<void>> {
         }
         dispatch(importedTrackDeleted(track));
         dispatch(trackLyricsDeleted(track.id));
-        if (!selectAllTracks(getState()).some(({ ratingKey }) => ratingKey === track.ratingKey)) {
+        if (!selectMayBeShared(getState(), track.ratingKey)) {
             dispatch(deleteRating(track.ratingKey));
         }
         await dispatch(flushStorage());

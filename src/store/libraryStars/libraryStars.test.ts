@@ -1,5 +1,6 @@
 import { createTestDevice, SETTLE_MS } from '@dev/testing/createTestDevice';
 import { waitForRescan } from '@dev/testing/libraryEvents';
+import { corruptRows } from '@dev/testing/storage';
 import { getStarsByTitle, getTrackByTitle } from '@dev/testing/tracks';
 import {
     createRating,
@@ -46,6 +47,13 @@ describe('with the library as the rating source', () => {
         const app = await launchWithRatedSong(3);
 
         expect(app.getRating()).toMatchObject({ stars: 3, updatedAt: INITIAL_UPDATED_AT });
+    });
+
+    test('a rating that a corrupt row lost is read from the library again', async () => {
+        const { device } = await launchWithRatedSong(3);
+        await corruptRows(device, 'ratings/');
+
+        expect(getStarsByTitle(await device.launchApp(), 'Canopy')).toBe(3);
     });
 
     test('an unrated song gets no record', async () => {
@@ -174,6 +182,22 @@ describe('"Write ratings to library"', () => {
         await waitForRescan();
 
         expect([app.getRating()?.stars, app.getLibraryStars()]).toEqual([5, 5]);
+    });
+
+    test('does not bring back an undone value after a kill', async () => {
+        const { device, musicLibrary, store, target } = await launchWithWriteBack();
+        const { writeStars } = musicLibrary;
+        jest.spyOn(musicLibrary, 'writeStars').mockImplementationOnce(async (persistentId, stars) => {
+            await writeStars(persistentId, stars);
+            setTimeout(device.killApp, 1);
+            return new Promise(() => undefined);
+        });
+
+        store.dispatch(editRatings([{ target, values: { stars: 5 } }]));
+        store.dispatch(editRatings([{ target, values: { stars: 3 } }]));
+        await jest.advanceTimersByTimeAsync(SETTLE_MS);
+
+        expect(getStarsByTitle(await device.launchApp(), 'Canopy')).toBe(3);
     });
 
     test('lets a later change in the library apply', async () => {

@@ -1,12 +1,15 @@
 import { getEntry } from '@/domain/collections/shardedMap';
 import type { RatingChange, RatingOrigin } from '@/domain/ratings/rating';
+import { selectShownRating } from '../ratings/selectors';
 import type { RootState } from '../types';
 import type { StarsEntry } from './slice';
 
 const USER_ORIGINS: RatingOrigin[] = ['phone', 'widget', 'watch'];
 
+/** A rated track without a record has lost it to a corrupt row, and counts as never seen. */
 export function selectLastLibraryStars(state: RootState, ratingKey: string): number | undefined {
-    return getEntry(state.libraryStars, ratingKey);
+    const stars = getEntry(state.libraryStars, ratingKey);
+    return stars && !selectShownRating(state, ratingKey) ? undefined : stars;
 }
 
 function selectWritesToLibrary(state: RootState): boolean {

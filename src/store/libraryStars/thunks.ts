@@ -65,7 +65,9 @@ export function writeLibraryStars(entries: StarsEntry[]): AppThunk<Promise<void>
     return async (dispatch, getState, { musicLibrary, logger }) => {
         let failureCount = 0;
         for (const [ratingKey, stars] of entries) {
-            if (!selectLibraryTrack(getState(), LIBRARY_ID_PREFIX + ratingKey)) {
+            // After a kill, a superseded value in the library would pass for a change made there.
+            const isSuperseded = stars !== selectStars(getState(), ratingKey);
+            if (isSuperseded || !selectLibraryTrack(getState(), LIBRARY_ID_PREFIX + ratingKey)) {
                 continue;
             }
             try {

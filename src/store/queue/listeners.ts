@@ -1,7 +1,7 @@
 import { isLibraryTrackId } from '@/domain/tracks/track';
 import { importedTrackDeleted } from '../importedTracks/slice';
 import { selectIsLibrarySettled, selectLibraryTracks } from '../library/selectors';
-import { appBackgrounded } from '../lifecycle/actions';
+import { appBackgrounded, appStarted } from '../lifecycle/actions';
 import { matchStateChange } from '../matchStateChange';
 import { progressReported, seeked, selectIsPlaying, selectPositionMs } from '../playback/slice';
 import { cueTrack } from '../playback/thunks';
@@ -9,7 +9,7 @@ import { storageOpened } from '../storage/slice';
 import { selectTrack } from '../tracks/selectors';
 import type { StartListening } from '../types';
 import { selectCurrentTrack, selectNextPlayableIndex } from './selectors';
-import { libraryTracksSaved, positionSaved } from './slice';
+import { libraryTracksSaved, positionSaved, queueChanged } from './slice';
 import { removeQueuedTrack } from './thunks';
 
 const POSITION_SAVE_INTERVAL_MS = 5000;
@@ -33,6 +33,22 @@ function addPositionListeners(startListening: StartListening): void {
             const unsavedMs = Math.abs(positionMs - getState().queue.savedPositionMs);
             if (!progressReported.match(action) || unsavedMs >= POSITION_SAVE_INTERVAL_MS) {
                 dispatch(positionSaved(positionMs));
+            }
+        },
+    });
+}
+
+/** A corrupt row can have removed part of either track list. */
+function addRepairListener(startListening: StartListening): void {
+    startListening({
+        actionCreator: appStarted,
+        effect: (_action, { dispatch, getState }) => {
+            const { trackIds, currentIndex, isShuffled, unshuffledTrackIds } = getState().queue;
+            if (isShuffled && unshuffledTrackIds.length < trackIds.length) {
+                dispatch(queueChanged({ unshuffledTrackIds: trackIds }));
+            }
+            if (currentIndex > 0 && currentIndex >= trackIds.length) {
+                dispatch(cueTrack(0, { shouldPlay: false }));
             }
         },
     });
@@ -90,5 +106,6 @@ function addTrackListeners(startListening: StartListening): void {
 
 export function addQueueListeners(startListening: StartListening): void {
     addPositionListeners(startListening);
+    addRepairListener(startListening);
     addTrackListeners(startListening);
 }

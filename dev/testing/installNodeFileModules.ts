@@ -21,10 +21,17 @@ async function readBase64(path: string, length: number, position: number): Promi
     return bytes.subarray(position, length > 0 ? position + length : undefined).toString('base64');
 }
 
-/** Stands in for the native side of react-native-fs and NativeFileAccess. Call it before importing either. */
-export function installNodeFileModules(documentDirectory: string): void {
+/**
+ * Stands in for the native side of react-native-fs and NativeFileAccess. Call it before importing either.
+ * `resolvePath` maps a location that is read, such as a `content:` URL, to its file.
+ */
+export function installNodeFileModules(
+    documentDirectory: string,
+    resolvePath = (location: string) => location,
+): void {
     NativeModules.RNFSManager = {
         RNFSDocumentDirectoryPath: documentDirectory,
+        RNFSCachesDirectoryPath: `${documentDirectory}/../Caches`,
         RNFSFileTypeRegular: REGULAR_FILE_TYPE,
         RNFSFileTypeDirectory: DIRECTORY_TYPE,
         addListener: () => undefined,
@@ -32,12 +39,14 @@ export function installNodeFileModules(documentDirectory: string): void {
         exists: async (path: string) => fs.existsSync(path),
         mkdir: async (path: string) => fs.mkdirSync(path, { recursive: true }),
         unlink: async (path: string) => fs.unlinkSync(path),
-        stat: async (path: string) => describePath(path),
+        stat: async (location: string) => describePath(resolvePath(location)),
         readDir: async (path: string) =>
             fs.readdirSync(path).map((name) => ({ name, ...describePath(`${path}/${name}`) })),
-        read: readBase64,
+        read: (location: string, length: number, position: number) =>
+            readBase64(resolvePath(location), length, position),
         writeFile: async (path: string, base64: string) => fs.writeFileSync(path, base64, 'base64'),
         appendFile: async (path: string, base64: string) => fs.appendFileSync(path, base64, 'base64'),
+        copyFile: async (fromPath: string, toPath: string) => fs.copyFileSync(fromPath, toPath),
         moveFile: async (fromPath: string, toPath: string) => fs.renameSync(fromPath, toPath),
         getFSInfo: async () => ({ totalSpace: 128e9, freeSpace: 64e9 }),
     };

@@ -1,3 +1,4 @@
+import { createTaskStack } from '@/domain/async/createTaskStack';
 import type { ParsedLyrics } from '@/domain/lyrics/lyrics';
 import { parseLrc } from '@/domain/lyrics/parseLrc';
 import { LIBRARY_ID_PREFIX, type Track } from '@/domain/tracks/track';
@@ -7,6 +8,7 @@ import type { LibraryPermission, LibraryPlaylist, MusicLibrary } from './MusicLi
 
 /** Small enough that converting one page delays no tap. */
 const PAGE_SIZE = 1000;
+const MAX_ARTWORK_REQUEST_COUNT = 4;
 
 export interface MusicLibraryOptions extends Pick<MusicLibrary, 'hasRatings' | 'canPlayCatalog'> {
     permission: LibraryPermission;
@@ -23,6 +25,9 @@ export function createMusicLibrary(
     nativeLibrary: NativeMusicLibrary,
     { permission, hasRatings, canPlayCatalog, readFileLyrics }: MusicLibraryOptions,
 ): MusicLibrary {
+    // Fast scrolling requests hundreds of covers, and neither playback nor the visible rows may wait for them.
+    const pushArtworkRequest = createTaskStack(MAX_ARTWORK_REQUEST_COUNT);
+
     const readSongs: MusicLibrary['readSongs'] = async (onPage) => {
         nativeLibrary.startObservingChanges();
         const convertSong = createSongConverter();
@@ -63,7 +68,7 @@ export function createMusicLibrary(
         readPlaylists: async () => (await nativeLibrary.readPlaylists()).map(convertPlaylist),
         // iOS resolves a nil result as `undefined`.
         getArtworkUrl: async (artworkId, pixelSize) =>
-            (await nativeLibrary.getArtworkUrl(artworkId, pixelSize)) ?? null,
+            (await pushArtworkRequest(() => nativeLibrary.getArtworkUrl(artworkId, pixelSize))) ?? null,
         subscribeToChanges(listener) {
             const subscription = nativeLibrary.onLibraryChange(listener);
             return () => subscription.remove();

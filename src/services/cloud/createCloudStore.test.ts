@@ -68,6 +68,28 @@ describe('pullRatings', () => {
         expect((await cloudStore.pullRatings(cursorChange.addedEntries)).ratings.size).toBe(1);
     });
 
+    test.each([
+        ['a partial download', VALID_TEXT.slice(0, 50)],
+        ['a login page', '<html>Log in</html>'],
+    ])('an intact file that arrived as %s is read again', async (_name, receivedText) => {
+        const { directory, cloudStore } = openPhoneStore();
+        directory.files.set(BAD_FILE_NAME, VALID_TEXT);
+        jest.spyOn(directory, 'readFile').mockResolvedValueOnce(receivedText);
+        const { cursorChange } = await cloudStore.pullRatings([]);
+
+        expect((await cloudStore.pullRatings(cursorChange.addedEntries)).ratings.size).toBe(1);
+    });
+
+    test('a malformed file is not read again while its size stays', async () => {
+        const { directory, cloudStore } = openPhoneStore();
+        directory.files.set(BAD_FILE_NAME, '{"title":"夜');
+        const { cursorChange } = await cloudStore.pullRatings([]);
+
+        await cloudStore.pullRatings(cursorChange.addedEntries);
+
+        expect(directory.requests).toEqual(['listFiles', 'readFile', 'listFiles']);
+    });
+
     test('a file that the server refuses blocks no other and stays out of the cursor', async () => {
         const { directory, cloudStore } = openPhoneStore();
         directory.files.set(BAD_FILE_NAME, VALID_TEXT);

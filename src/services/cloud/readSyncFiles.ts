@@ -1,7 +1,10 @@
 import { yieldToEventLoop } from '@/domain/async/processInChunks';
+import type { Rating } from '@/domain/ratings/rating';
 import { mergeIntoIndex } from '@/domain/sync/ratingIndex';
+import type { CursorEntry } from '@/domain/sync/syncCursor';
 import { getSyncProblem } from '@/domain/sync/SyncError';
-import { decodeSyncFile, MAX_SYNC_FILE_SIZE, type DecodedSyncFile } from '@/domain/sync/syncFile';
+import { decodeSyncFile, MAX_SYNC_FILE_SIZE } from '@/domain/sync/syncFile';
+import { encodeText } from '@/domain/text/encodeText';
 import type { PullResult } from './CloudStore';
 import type { SyncDirectory, SyncDirectoryEntry } from './SyncDirectory';
 
@@ -9,12 +12,18 @@ import type { SyncDirectory, SyncDirectoryEntry } from './SyncDirectory';
 async function readSyncFile(
     directory: SyncDirectory,
     { name, size }: SyncDirectoryEntry,
-): Promise<DecodedSyncFile | null> {
+): Promise<{ entry: CursorEntry; ratings: Rating[] } | null> {
     if (size > MAX_SYNC_FILE_SIZE) {
-        return { status: 'oversized', ratings: [] };
+        return { entry: { name, size, status: 'oversized' }, ratings: [] };
     }
     const text = await directory.readFile(name);
-    return text === null ? null : decodeSyncFile(text);
+    if (text === null) {
+        return null;
+    }
+    const { status, ratings } = decodeSyncFile(text);
+    // A partial download or a login page differs from the listed size, so the next pull reads the file again.
+    const recordedSize = status === 'malformed' ? encodeText(text).length : size;
+    return { entry: { name, size: recordedSize, status }, ratings };
 }
 
 /** Reads and merges `files`. No file blocks another: it rejects only if the location is unreachable. */
@@ -28,15 +37,15 @@ export async function readSyncFiles(
         cursorChange: { addedEntries: [], removedNames: [] },
         readErrors: [],
     };
-    for (const [fileIndex, { name, size }] of files.entries()) {
+    for (const [fileIndex, file] of files.entries()) {
         if (fileIndex > 0) {
             await yieldToEventLoop();
         }
         try {
-            const decoded = await readSyncFile(directory, { name, size });
-            if (decoded) {
-                mergeIntoIndex(result.ratings, decoded.ratings);
-                result.cursorChange.addedEntries.push({ name, size, status: decoded.status });
+            const content = await readSyncFile(directory, file);
+            if (content) {
+                mergeIntoIndex(result.ratings, content.ratings);
+                result.cursorChange.addedEntries.push(content.entry);
             }
         } catch (error) {
             if (getSyncProblem(error) === 'unreachable') {

@@ -1,3 +1,4 @@
+import { getFileName } from '@/domain/files/fileNames';
 import { hashBytes } from '@/domain/files/hashBytes';
 import { createReadableFile } from '@/domain/files/readableFile';
 import type { ExternalFile, FileSystem } from '@/services/fileSystem/FileSystem';
@@ -35,10 +36,6 @@ function createMemoryFileStore(): FileStore {
         deleteFile: async (path) => void files.delete(path),
         getUrl: (path) => `file:///app/${path}`,
     };
-}
-
-function getFileName(path: string): string {
-    return path.slice(path.lastIndexOf('/') + 1);
 }
 
 export function createFakeFileSystem(store = createMemoryFileStore()): FakeFileSystem {

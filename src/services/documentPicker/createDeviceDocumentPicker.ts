@@ -1,4 +1,5 @@
 import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
+import { getFileName } from '@/domain/files/fileNames';
 import NativeFileAccess from '@/specs/NativeFileAccess';
 import type { ExternalFile } from '../fileSystem/FileSystem';
 import type { DocumentPicker } from './DocumentPicker';
@@ -12,7 +13,7 @@ interface FileDescription {
 function createExternalFile({ uri, name, size = null }: FileDescription): ExternalFile {
     return {
         uri,
-        name: name ?? decodeURIComponent(uri).replace(/^.*\//, ''),
+        name: name ?? getFileName(decodeURIComponent(uri)),
         // Some providers report an unknown size as -1.
         size: size !== null && size >= 0 ? size : null,
     };

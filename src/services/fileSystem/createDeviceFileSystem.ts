@@ -2,6 +2,7 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import RNFS from 'react-native-fs';
 import NativeFileAccess from '@/specs/NativeFileAccess';
 import { TEMPORARY_DIRECTORY, type ExternalFile, type FileEntry, type FileSystem } from './FileSystem';
+import { convertPathToUrl, convertUrlToPath, isFileUrl } from './fileUrls';
 import { openDeviceFile, TRANSFER_SIZE } from './openDeviceFile';
 
 /** 64 bits: the chance of any collision among 100,000 files is below one in a billion. */
@@ -9,7 +10,7 @@ const DIGEST_LENGTH = 16;
 /** The app can rebuild their files, so they are left out of iOS device backups. */
 const CACHE_DIRECTORIES = [TEMPORARY_DIRECTORY, 'renders'];
 /** iOS puts a picked file into `tmp/<bundle id>-Inbox`, and one from another app into `Documents/Inbox`. */
-const INBOX_FILE_URL = /^file:.*\/(tmp\/[^/]+-Inbox|Documents\/Inbox)\/[^/]+$/;
+const INBOX_FILE_PATH = /^(tmp\/[^/]+-Inbox|Documents\/Inbox)\/(?!\.\.?$)[^/]+$/;
 
 function getAbsolutePath(path: string): string {
     return `${RNFS.DocumentDirectoryPath}/${path}`;
@@ -61,9 +62,19 @@ async function moveFile(fromPath: string, toPath: string): Promise<void> {
     await RNFS.moveFile(getAbsolutePath(fromPath), getAbsolutePath(toPath));
 }
 
+/** A directory of the same name outside the app's container holds the user's originals. */
+function isInboxFile(absolutePath: string): boolean {
+    const containerPrefix = RNFS.DocumentDirectoryPath.replace(/[^/]+$/, '');
+    // On iOS, /var links to /private/var, and a URL can have either form.
+    return [containerPrefix, `/private${containerPrefix}`].some(
+        (prefix) =>
+            absolutePath.startsWith(prefix) && INBOX_FILE_PATH.test(absolutePath.slice(prefix.length)),
+    );
+}
+
 async function releaseExternalFile({ uri }: ExternalFile): Promise<void> {
-    if (INBOX_FILE_URL.test(uri)) {
-        await deleteIfPresent(decodeURIComponent(uri.slice('file://'.length)));
+    if (isFileUrl(uri) && isInboxFile(convertUrlToPath(uri))) {
+        await deleteIfPresent(convertUrlToPath(uri));
     }
 }
 
@@ -76,7 +87,7 @@ async function copyExternalFile(file: ExternalFile, path: string): Promise<void>
 /** App storage is the documents directory, which the system never purges. */
 export function createDeviceFileSystem(): FileSystem {
     return {
-        getUrl: (path) => `file://${getAbsolutePath(path).split('/').map(encodeURIComponent).join('/')}`,
+        getUrl: (path) => convertPathToUrl(getAbsolutePath(path)),
         hasFile,
         openFile: (path) => openDeviceFile(getAbsolutePath(path)),
         listFiles,

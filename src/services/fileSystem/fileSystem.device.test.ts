@@ -102,18 +102,43 @@ test('a URL escapes the characters of its path', async () => {
     expect(fileURLToPath(url)).toBe(path.join(containerDirectory, 'Documents/a/100% #1?.csv'));
 });
 
-test.each([
-    ['tmp/app.starling.player-Inbox', false],
-    ['Documents/Inbox', false],
-    ['Music', true],
-])('after a copy from %s, the source exists: %s', async (directory, isSourceKept) => {
-    const fileSystem = await createDeviceFileSystem();
-    const sourcePath = path.join(containerDirectory, directory, 'Song #1.mp3');
-    fs.mkdirSync(path.dirname(sourcePath), { recursive: true });
-    fs.writeFileSync(sourcePath, BYTES);
+describe('an external file', () => {
+    function createExternalFile(directory: string) {
+        const sourcePath = path.join(containerDirectory, directory, 'Song #1.mp3');
+        fs.mkdirSync(path.dirname(sourcePath), { recursive: true });
+        fs.writeFileSync(sourcePath, BYTES);
+        return { sourcePath, file: { uri: pathToFileURL(sourcePath).href, name: '', size: BYTES.length } };
+    }
 
-    await fileSystem.copyExternalFile({ uri: pathToFileURL(sourcePath).href, name: '', size: 4 }, 'a/copy');
+    test('is copied with its content', async () => {
+        const fileSystem = await createDeviceFileSystem();
 
-    expect(await readFile(fileSystem, 'a/copy')).toEqual(BYTES);
-    expect(fs.existsSync(sourcePath)).toBe(isSourceKept);
+        await fileSystem.copyExternalFile(createExternalFile('Documents/Inbox').file, 'a/copy');
+
+        expect(await readFile(fileSystem, 'a/copy')).toEqual(BYTES);
+    });
+
+    test.each([
+        ['tmp/app.starling.player-Inbox', false],
+        ['Documents/Inbox', false],
+        ['Music', true],
+        ['sdcard/Documents/Inbox', true],
+    ])('in %s exists after its copy: %s', async (directory, isSourceKept) => {
+        const fileSystem = await createDeviceFileSystem();
+        const { file, sourcePath } = createExternalFile(directory);
+
+        await fileSystem.copyExternalFile(file, 'a/copy');
+
+        expect(fs.existsSync(sourcePath)).toBe(isSourceKept);
+    });
+
+    test.each(['..%2Faudio%2Fsong', '..'])('at Inbox/%s is not deleted', async (segment) => {
+        const fileSystem = await createDeviceFileSystem();
+        await fileSystem.writeFile('audio/song', BYTES);
+        const { file } = createExternalFile('Documents/Inbox');
+
+        await fileSystem.releaseExternalFile({ ...file, uri: `${fileSystem.getUrl('Inbox')}/${segment}` });
+
+        expect(await fileSystem.hasFile('audio/song')).toBe(true);
+    });
 });

@@ -1,5 +1,6 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import RNFS from 'react-native-fs';
+import { getFileName } from '@/domain/files/fileNames';
 import type { ReadableFile } from '@/domain/files/readableFile';
 
 /** Bytes cross to native code as base64 text, so a large read or write is made in parts. */
@@ -19,5 +20,5 @@ export async function openDeviceFile(location: string): Promise<ReadableFile> {
         return bytes;
     }
 
-    return { name: location.slice(location.lastIndexOf('/') + 1), size, readRange };
+    return { name: getFileName(location), size, readRange };
 }

@@ -5,6 +5,7 @@ import { createId } from '@/domain/ids/createId';
 import { BUILT_IN_BANK } from '@/domain/midi/soundBank';
 import NativeMidiRenderer from '@/specs/NativeMidiRenderer';
 import type { FileSystem } from '../fileSystem/FileSystem';
+import { convertUrlToPath } from '../fileSystem/fileUrls';
 import type { MidiRenderer } from './MidiRenderer';
 import { parseBankReport, parseMidiReport } from './reports';
 
@@ -25,8 +26,7 @@ async function prepareBuiltInBank(): Promise<string> {
 
 export function createDeviceMidiRenderer(fileSystem: FileSystem): MidiRenderer {
     const enqueueTask = createTaskQueue();
-    const getAbsolutePath = (path: string) =>
-        decodeURIComponent(fileSystem.getUrl(path).slice('file://'.length));
+    const getAbsolutePath = (path: string) => convertUrlToPath(fileSystem.getUrl(path));
 
     return {
         inspectMidiFile: async (path) =>

@@ -24,13 +24,18 @@ function createShareSheet() {
 
 beforeEach(() => jest.clearAllMocks());
 
-test('shares a copy in the cache directory, under the same name', async () => {
+test('copies a file to the cache directory, under the same name', async () => {
     await createShareSheet().shareContent({ message: 'Hello', files: [CARD_FILE] });
 
     expect(copyFile).toHaveBeenCalledWith(
-        'file:///app/temporary/Summer picks.png',
+        '/app/temporary/Summer picks.png',
         expect.stringMatching(/^\/cache\/outgoing\/\w+\/Summer picks\.png$/),
     );
+});
+
+test('shares the message and the URL of the copy', async () => {
+    await createShareSheet().shareContent({ message: 'Hello', files: [CARD_FILE] });
+
     expect(Share.open).toHaveBeenCalledWith({
         message: 'Hello',
         url: expect.stringMatching(/^file:\/\/\/cache\/outgoing\/\w+\/Summer%20picks\.png$/),

@@ -1,7 +1,9 @@
 import { CachesDirectoryPath, copyFile, exists, mkdir, unlink } from 'react-native-fs';
 import Share from 'react-native-share';
+import { getFileName } from '@/domain/files/fileNames';
 import { createId } from '@/domain/ids/createId';
 import type { FileSystem } from '../fileSystem/FileSystem';
+import { convertPathToUrl, convertUrlToPath } from '../fileSystem/fileUrls';
 import type { SharedFile, ShareSheet } from './ShareSheet';
 
 const OUTGOING_DIRECTORY = `${CachesDirectoryPath}/outgoing`;
@@ -23,10 +25,10 @@ export function createDeviceShareSheet(fileSystem: FileSystem): ShareSheet {
     /** Resolves with the URL of the copy. */
     async function copyToCache({ path }: SharedFile): Promise<string> {
         const directory = `${OUTGOING_DIRECTORY}/${createId()}`;
-        const copyPath = `${directory}/${path.split('/').pop()}`;
+        const copyPath = `${directory}/${getFileName(path)}`;
         await mkdir(directory);
-        await copyFile(decodeURIComponent(fileSystem.getUrl(path)), copyPath);
-        return encodeURI(`file://${copyPath}`);
+        await copyFile(convertUrlToPath(fileSystem.getUrl(path)), copyPath);
+        return convertPathToUrl(copyPath);
     }
 
     return {

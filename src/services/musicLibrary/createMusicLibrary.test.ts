@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createFakeMusicLibrary, type FakeSong } from '@dev/fakes/createFakeMusicLibrary';
 import type { FakePlatform } from '@dev/fakes/FakeContext';
+import { PROPERTY_OPTIONS } from '@dev/testing/arbitraries';
 import { createTrack } from '@/domain/tracks/track';
 import type { LibrarySong, MusicLibrary } from './MusicLibrary';
 
@@ -25,6 +26,7 @@ test.each<[FakePlatform, Partial<FakeSong>, Partial<LibrarySong>]>([
     ['ios', { catalogId: '0' }, { catalogId: null }],
     ['ios', { url: null, catalogId: '1440' }, { fileUri: null, catalogId: '1440' }],
     ['ios', { title: '', album: '', year: 0 }, { title: 'Untitled', album: null, year: null }],
+    ['ios', { trackNumber: 1001 }, { discNumber: null, trackNumber: 1001 }],
     ['android', { artist: '<unknown>' }, { artist: null }],
     ['android', { trackNumber: 2007 }, { discNumber: 2, trackNumber: 7 }],
     ['android', { fileExtension: 'MIDI' }, { source: 'midi', format: 'mid' }],
@@ -61,7 +63,7 @@ describe('Android track ids', () => {
             fc.asyncProperty(songsArbitrary, async (songs) => {
                 expect(new Set(await readIds(createLibrary('android', songs))).size).toBe(songs.length);
             }),
-            { seed: 1 },
+            PROPERTY_OPTIONS,
         ));
 
     test('stay when another song is added and every media id changes', () =>
@@ -75,6 +77,6 @@ describe('Android track ids', () => {
 
                 expect((await readIds(musicLibrary)).slice(1)).toEqual(expected);
             }),
-            { seed: 1 },
+            PROPERTY_OPTIONS,
         ));
 });

@@ -40,6 +40,20 @@ function convertIdentity({ title, artist, album, durationMs, catalogId }: Native
     };
 }
 
+/** Android has no `discNumber`, and stores the disc in the thousands of `trackNumber`. */
+function splitTrackNumber({ discNumber, trackNumber }: NativeSong): {
+    discNumber: number;
+    trackNumber: number;
+} {
+    if (discNumber !== undefined) {
+        return { discNumber, trackNumber };
+    }
+    return {
+        discNumber: Math.floor(trackNumber / ANDROID_DISC_MULTIPLIER),
+        trackNumber: trackNumber % ANDROID_DISC_MULTIPLIER,
+    };
+}
+
 function convertPlayStats({ playCount = 0, lastPlayedAt }: NativeSong): PlayStats {
     return playCount || lastPlayedAt ? { playCount, lastPlayedAt: lastPlayedAt ?? null } : NEVER_PLAYED;
 }
@@ -62,6 +76,7 @@ export function createSongConverter(): (song: NativeSong) => LibrarySong {
 
     return (song) => {
         const identity = convertIdentity(song);
+        const { discNumber, trackNumber } = splitTrackNumber(song);
         const format = FORMATS_BY_EXTENSION.get(song.fileExtension?.toLowerCase() ?? '') ?? null;
         return {
             id: LIBRARY_ID_PREFIX + (song.persistentId ?? deriveId(identity)),
@@ -73,8 +88,8 @@ export function createSongConverter(): (song: NativeSong) => LibrarySong {
             albumArtist: convertText(song.albumArtist),
             genre: convertText(song.genre),
             year: song.year || null,
-            discNumber: (song.discNumber ?? Math.floor(song.trackNumber / ANDROID_DISC_MULTIPLIER)) || null,
-            trackNumber: song.trackNumber % ANDROID_DISC_MULTIPLIER || null,
+            discNumber: discNumber || null,
+            trackNumber: trackNumber || null,
             addedAt: song.addedAt,
             libraryPlayStats: convertPlayStats(song),
             stars: song.stars ?? 0,

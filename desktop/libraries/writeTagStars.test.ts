@@ -63,6 +63,17 @@ test.each([
     expect(await readRatingValues(filePath)).toMatchObject(expectedValues);
 });
 
+test.each(['adts_id3.aac', 'adts_no_tags.aac', 'id3_chunk.wav', 'list_info.wav'])(
+    'the stars of %s read back when it is named as an MP3',
+    async (name) => {
+        const filePath = copyAudioFixture(name, createDirectory(), 'song.mp3');
+
+        await writeTagStars(filePath, 1, 100);
+
+        expect((await readFileMetadata(filePath)).stars).toBe(1);
+    },
+);
+
 test('flacScale applies to the first rating of a FLAC', async () => {
     const filePath = copyFixture('24bit_96khz.flac');
 

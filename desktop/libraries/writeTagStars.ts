@@ -1,7 +1,7 @@
 import { stat } from 'node:fs/promises';
 import { parseFile, updateFile, type IAudioMetadata, type TagPatch } from 'music-metadata/node';
 import { listNativeTags } from '@/domain/audio/nativeTags';
-import { readTagStars } from '@/domain/audio/readTagStars';
+import { parseDecimal, readTagStars } from '@/domain/audio/readTagStars';
 import { MAX_STARS } from '@/domain/ratings/rating';
 
 /** The value of five stars in a `RATING` tag. */
@@ -13,17 +13,15 @@ type TextTagPatch = Record<string, string[] | null>;
 /** The POPM bytes that Windows Media Player, MusicBee, MediaMonkey and foobar2000 write for 1 to 5 stars. */
 const POPM_BYTES = [1, 64, 128, 196, 255];
 const DEFAULT_POPM_OWNER = 'Windows Media Player 9 Series';
+/** A file that is named .mp3 can also hold AAC or WAV. */
+const ID3_CONTAINER = /^(MPEG|ADTS|WAVE)/;
 const TEXT_RATING_ID = /(^|:)(FMPS_)?RATING$|:RATE$/i;
-
-function parseNumber(value: unknown): number {
-    return Number(String(value).replace(',', '.'));
-}
 
 function detectScale(id: string, values: string[], defaultScale: RatingScale): number {
     if (/FMPS_/i.test(id)) {
         return 1;
     }
-    const rating = values.map(parseNumber).find((value) => value > 0);
+    const rating = values.map(parseDecimal).find((value) => value > 0);
     if (rating === undefined) {
         return defaultScale;
     }
@@ -39,7 +37,7 @@ function patchTextRatings(
     const patch: TextTagPatch = {};
     for (const { id } of tags.filter((tag) => TEXT_RATING_ID.test(tag.id))) {
         const values = tags.filter((tag) => tag.id === id).map(({ value }) => String(value));
-        const newValues = values.filter((value) => Number.isNaN(parseNumber(value)));
+        const newValues = values.filter((value) => Number.isNaN(parseDecimal(value)));
         if (stars > 0) {
             newValues.unshift(String((stars * detectScale(id, values, defaultScale)) / MAX_STARS));
         }
@@ -73,7 +71,7 @@ function createPatch(metadata: IAudioMetadata, stars: number, flacScale: RatingS
     if (container === 'FLAC') {
         return { native: patchTextRatings([...vorbis, { id: 'RATING', value: 0 }], stars, flacScale) };
     }
-    if (container === 'MPEG') {
+    if (ID3_CONTAINER.test(container)) {
         return createId3Patch(metadata, stars);
     }
     return {
@@ -89,13 +87,14 @@ export async function writeTagStars(filePath: string, stars: number, flacScale: 
         throw new Error(`The file has ${nlink} hard links, so it cannot be replaced atomically`);
     }
     const metadata = await parseFile(filePath, { skipCovers: true });
-    if (metadata.format.tagTypes.includes('ID3v2.2')) {
+    const { container = '', tagTypes } = metadata.format;
+    if (tagTypes.includes('ID3v2.2')) {
         throw new Error(
             'Its ID3v2.2 tag cannot be changed without loss. Convert it to ID3v2.3 in a tag editor',
         );
     }
     // Windows and older players read ID3v2.3 only.
-    const usesId3v23 = metadata.format.container === 'MPEG' && !metadata.format.tagTypes.includes('ID3v2.4');
+    const usesId3v23 = ID3_CONTAINER.test(container) && !tagTypes.includes('ID3v2.4');
     await updateFile(filePath, createPatch(metadata, stars, flacScale), usesId3v23 ? { id3Version: 3 } : {});
 
     const writtenStars = readTagStars(listNativeTags(await parseFile(filePath, { skipCovers: true })));

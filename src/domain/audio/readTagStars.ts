@@ -5,7 +5,8 @@ import type { NativeTag } from './nativeTags';
 /** The lowest POPM rating byte of 1, 2, 3, 4 and 5 stars. */
 const POPM_THRESHOLDS = [1, 32, 96, 160, 224];
 
-function parseDecimal(value: unknown): number {
+/** Accepts a decimal comma. */
+export function parseDecimal(value: unknown): number {
     return Number(String(value).replace(',', '.'));
 }
 

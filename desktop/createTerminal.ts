@@ -24,9 +24,12 @@ async function promptForPassword(): Promise<string> {
     }
     const mutedOutput = new Writable({ write: (_chunk, _encoding, callback) => callback() });
     const prompt = createInterface({ input: process.stdin, output: mutedOutput, terminal: true });
+    const controller = new AbortController();
+    // Ctrl+C and Ctrl+D close the prompt without settling its question.
+    prompt.once('close', () => controller.abort());
     process.stderr.write('WebDAV password: ');
     try {
-        return await prompt.question('');
+        return await prompt.question('', { signal: controller.signal });
     } finally {
         prompt.close();
         process.stderr.write('\n');

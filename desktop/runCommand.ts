@@ -6,7 +6,7 @@ import { createNodeDirectory } from './createNodeDirectory';
 import type { Terminal } from './createTerminal';
 import { getStatePath } from './desktopState';
 import { createFileLibrary } from './libraries/createFileLibrary';
-import { createMusicLibrary } from './libraries/createMusicLibrary';
+import { createMusicAppLibrary } from './libraries/createMusicAppLibrary';
 import { HELP_TEXT, parseOptions, type Options } from './parseOptions';
 import { syncLibrary } from './syncLibrary';
 
@@ -28,7 +28,7 @@ async function runSync(options: Options, terminal: Terminal): Promise<void> {
     const { location, audioDirectory, flacScale, stateDirectory, appliesChanges } = options;
     await syncLibrary({
         library:
-            audioDirectory === null ? createMusicLibrary() : createFileLibrary(audioDirectory, flacScale),
+            audioDirectory === null ? createMusicAppLibrary() : createFileLibrary(audioDirectory, flacScale),
         directory: await openDirectory(location, terminal),
         locationId: getLocationId(location),
         statePath: getStatePath(stateDirectory, audioDirectory),

@@ -9,7 +9,7 @@ import { getCloudStars } from '@dev/testing/sync';
 import { createTestTrack } from '@dev/testing/tracks';
 import { INITIAL_UPDATED_AT, type RatingValues } from '@/domain/ratings/rating';
 import { createCloudStore } from '@/services/cloud/createCloudStore';
-import { createMusicLibrary, type MusicTrack } from './libraries/createMusicLibrary';
+import { createMusicAppLibrary, type MusicTrack } from './libraries/createMusicAppLibrary';
 import { syncLibrary, type SyncJob } from './syncLibrary';
 
 const CANOPY: MusicTrack = {
@@ -31,7 +31,7 @@ function setUpMac(fields: Partial<MusicTrack> = {}, favoriteProperty?: string) {
     const track = { ...CANOPY, ...fields };
     const { directory, pushFromOtherDevice } = createFakeCloud({ network: createFakeNetwork() });
     const job: SyncJob = {
-        library: createMusicLibrary(createFakeMusicApp([track], favoriteProperty)),
+        library: createMusicAppLibrary(createFakeMusicApp([track], favoriteProperty)),
         directory,
         locationId: 'first',
         statePath: path.join(createDirectory(), 'music.json'),

@@ -1,5 +1,5 @@
 import { runInNewContext } from 'node:vm';
-import type { MusicTrack, RunScript } from '../../desktop/libraries/createMusicLibrary';
+import type { MusicTrack, RunScript } from '../../desktop/libraries/createMusicAppLibrary';
 
 /**
  * Runs the desktop command's scripts against a stand-in for Music's scripting dictionary, which changes

@@ -86,7 +86,7 @@ function createUpdate({ track, values: { stars, love } }: TrackChange): MusicUpd
 }
 
 /** The library of the Music app on macOS. */
-export function createMusicLibrary(runScript: RunScript = runOsascript): DesktopLibrary {
+export function createMusicAppLibrary(runScript: RunScript = runOsascript): DesktopLibrary {
     return {
         fields: ['stars', 'love'],
         async readTracks(onProgress) {

@@ -1,3 +1,4 @@
+import { sleep } from '@/domain/async/sleep';
 import { getFileName } from '@/domain/files/fileNames';
 import { hashBytes } from '@/domain/files/hashBytes';
 import { createReadableFile } from '@/domain/files/readableFile';
@@ -92,7 +93,7 @@ export function createFakeFileSystem(store = createMemoryFileStore()): FakeFileS
                 throw new Error(`ENOENT: no file at uri ${uri}`);
             }
             if (copyDelayMs > 0) {
-                await new Promise((resolve) => setTimeout(resolve, copyDelayMs));
+                await sleep(copyDelayMs);
             }
             await writeFile(path, bytes);
         },

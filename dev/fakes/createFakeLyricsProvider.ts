@@ -1,3 +1,4 @@
+import { sleep } from '@/domain/async/sleep';
 import { formatDuration } from '@/i18n/format';
 import {
     createSearchText,
@@ -73,7 +74,7 @@ export function createFakeLyricsProvider({ network }: FakeContext): FakeLyricsPr
 
     async function searchLyrics(searchText: string): Promise<OnlineLyrics[]> {
         requests.push(searchText);
-        await new Promise((resolve) => setTimeout(resolve, Math.min(delayMs, LYRICS_TIMEOUT_MS)));
+        await sleep(Math.min(delayMs, LYRICS_TIMEOUT_MS));
         if (delayMs > LYRICS_TIMEOUT_MS) {
             throw new LyricsTimeoutError(`No response within ${LYRICS_TIMEOUT_MS} ms`);
         }

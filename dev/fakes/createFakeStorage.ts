@@ -1,3 +1,4 @@
+import { sleep } from '@/domain/async/sleep';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
 /** Android's cursor window. A larger value can be written but not read. */
@@ -13,7 +14,7 @@ export interface FakeStorage extends KeyValueStorage {
     faults: StorageFaults;
 }
 
-export function createMemoryStorage(): KeyValueStorage {
+function createMemoryStorage(): KeyValueStorage {
     const rows = new Map<string, string>();
 
     function readRow(key: string): string | null {
@@ -41,7 +42,7 @@ export function createFakeStorage(storage = createMemoryStorage()): FakeStorage 
         getAllKeys: () => storage.getAllKeys(),
         async getMany(keys) {
             if (faults.readDelayMs > 0) {
-                await new Promise((resolve) => setTimeout(resolve, faults.readDelayMs));
+                await sleep(faults.readDelayMs);
             }
             if (faults.failsReads) {
                 throw new Error('SQLITE_IOERR: disk I/O error');

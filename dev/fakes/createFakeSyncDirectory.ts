@@ -1,3 +1,4 @@
+import { sleep } from '@/domain/async/sleep';
 import { SyncError, type SyncProblem } from '@/domain/sync/SyncError';
 import { encodeText } from '@/domain/text/encodeText';
 import type { SyncDirectory } from '@/services/cloud/SyncDirectory';
@@ -30,7 +31,7 @@ export function createFakeSyncDirectory(): FakeSyncDirectory {
     async function receiveRequest(method: keyof SyncDirectory): Promise<void> {
         requests.push(method);
         if (mode === 'slow') {
-            await new Promise((resolve) => setTimeout(resolve, SLOW_REQUEST_MS));
+            await sleep(SLOW_REQUEST_MS);
         } else if (mode === 'unresponsive') {
             await new Promise(() => undefined);
         }

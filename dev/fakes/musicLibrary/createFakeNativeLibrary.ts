@@ -1,5 +1,6 @@
 import type { EventSubscription } from 'react-native';
 import type { Emitter } from '@/domain/async/createEmitter';
+import { sleep } from '@/domain/async/sleep';
 import type { LibraryAccess } from '@/services/musicLibrary/MusicLibrary';
 import type { Spec as NativeMusicLibrary, NativeSong } from '@/specs/NativeMusicLibrary';
 import type { FakePlatform } from '../FakeContext';
@@ -53,10 +54,12 @@ function checkReadable({ access, modes }: FakeLibraryState): void {
 }
 
 /** Each page after the first arrives in a later task, as from a native thread. */
-function waitForPage({ scans }: FakeLibraryModes, offset: number): Promise<void> | undefined {
-    return scans === 'slow' || offset > 0
-        ? new Promise((resolve) => setTimeout(resolve, scans === 'slow' ? SLOW_PAGE_MS : 0))
-        : undefined;
+async function waitForPage({ scans }: FakeLibraryModes, offset: number): Promise<void> {
+    if (scans === 'slow') {
+        await sleep(SLOW_PAGE_MS);
+    } else if (offset > 0) {
+        await sleep(0);
+    }
 }
 
 /** A fake of the native module, which runs beneath the app's own `createMusicLibrary`. */

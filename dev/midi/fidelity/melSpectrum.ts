@@ -1,5 +1,5 @@
 export const FFT_SIZE = 4096;
-export const MEL_BAND_COUNT = 96;
+const MEL_BAND_COUNT = 96;
 
 const SAMPLE_RATE = 44_100;
 const MIN_HERTZ = 40;

@@ -1,8 +1,10 @@
+import { sleep } from './sleep';
+
 const DEFAULT_CHUNK_SIZE = 2000;
 
 /** Lets pending touches and renders run. */
 export function yieldToEventLoop(): Promise<void> {
-    return new Promise((resolve) => setTimeout(resolve, 0));
+    return sleep(0);
 }
 
 /** Passes `items` to `processChunk` a few at a time, so that long work never delays a tap. */

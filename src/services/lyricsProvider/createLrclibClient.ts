@@ -1,5 +1,6 @@
 import { APP_VERSION } from '@/appVersion';
 import { createTaskQueue } from '@/domain/async/createTaskQueue';
+import { sleep } from '@/domain/async/sleep';
 
 /** Resolves with the parsed body, or with `null` for status 404. */
 export type RequestJson = (
@@ -56,7 +57,7 @@ export function createLrclibClient(baseUrl: string): RequestJson {
         if (waitMs > MAX_WAIT_MS) {
             throw new Error(`Retry-After allows no request for another ${waitMs} ms`);
         }
-        await new Promise((resolve) => setTimeout(resolve, Math.max(0, waitMs)));
+        await sleep(Math.max(0, waitMs));
         const response = await fetch(url, { headers: HEADERS, credentials: 'omit', signal });
         const retryDelayMs = THROTTLING_STATUSES.includes(response.status) ? getRetryDelayMs(response) : 0;
         nextRequestAt = Date.now() + Math.max(REQUEST_INTERVAL_MS, retryDelayMs);

@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { runWithTimeout } from '@/domain/async/runWithTimeout';
 import { createLrclibClient } from './createLrclibClient';
 import {
     createSearchText,
@@ -51,28 +52,10 @@ function findBestResult(results: readonly OnlineLyrics[], durationMs: number): O
     return candidates.find((result) => result.synced) ?? candidates[0] ?? null;
 }
 
-async function runWithTimeout<Result>(
-    timeoutMs: number,
-    task: (signal: AbortSignal) => Promise<Result>,
-): Promise<Result> {
-    const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
-    try {
-        return await task(controller.signal);
-    } catch (error) {
-        throw controller.signal.aborted
-            ? new LyricsTimeoutError(`No response within ${timeoutMs} ms`)
-            : error;
-    } finally {
-        clearTimeout(timer);
-        // Ends the download of any body that was not read.
-        controller.abort();
-    }
-}
-
 export function createLrclibProvider(options: { baseUrl: string; timeoutMs?: number }): LyricsProvider {
     const { baseUrl, timeoutMs = LYRICS_TIMEOUT_MS } = options;
     const requestJson = createLrclibClient(baseUrl);
+    const createTimeoutError = () => new LyricsTimeoutError(`No response within ${timeoutMs} ms`);
 
     async function requestExactMatch({ title, artist, durationMs }: LyricsQuery, signal: AbortSignal) {
         const duration = Math.round(durationMs / 1000);
@@ -102,8 +85,9 @@ export function createLrclibProvider(options: { baseUrl: string; timeoutMs?: num
     }
 
     return {
-        findLyrics: (query) => runWithTimeout(timeoutMs, (signal) => requestBestMatch(query, signal)),
+        findLyrics: (query) =>
+            runWithTimeout((signal) => requestBestMatch(query, signal), timeoutMs, createTimeoutError),
         searchLyrics: (searchText) =>
-            runWithTimeout(timeoutMs, (signal) => requestSearch(searchText, signal)),
+            runWithTimeout((signal) => requestSearch(searchText, signal), timeoutMs, createTimeoutError),
     };
 }

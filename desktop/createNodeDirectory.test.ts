@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { describeSyncDirectory } from '@dev/testing/describeSyncDirectory';
-import { setUpTemporaryDirectories } from '@dev/testing/desktop';
+import { setUpTemporaryDirectories } from '@dev/testing/temporaryDirectories';
 import { createNodeDirectory } from './createNodeDirectory';
 
 const createDirectory = setUpTemporaryDirectories();

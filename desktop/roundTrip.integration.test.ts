@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseFile, updateFile } from 'music-metadata/node';
 import { createTestDevice } from '@dev/testing/createTestDevice';
-import { copyAudioFixture, createFakeTerminal, setUpTemporaryDirectories } from '@dev/testing/desktop';
+import { copyAudioFixture, createFakeTerminal } from '@dev/testing/desktop';
 import {
     startWebDavServer,
     WEBDAV_LOGIN,
@@ -9,6 +9,7 @@ import {
     type WebDavServer,
 } from '@dev/testing/startWebDavServer';
 import { rateTrack } from '@dev/testing/sync';
+import { setUpTemporaryDirectories } from '@dev/testing/temporaryDirectories';
 import { getStarsByTitle } from '@dev/testing/tracks';
 import type { AudioMetadata } from '@/domain/audio/readAudioMetadata';
 import type { WebDavLocation } from '@/domain/sync/syncLocation';

@@ -1,6 +1,7 @@
 import { mkdirSync, readdirSync } from 'node:fs';
 import path from 'node:path';
-import { copyAudioFixture, createFakeTerminal, setUpTemporaryDirectories } from '@dev/testing/desktop';
+import { copyAudioFixture, createFakeTerminal } from '@dev/testing/desktop';
+import { setUpTemporaryDirectories } from '@dev/testing/temporaryDirectories';
 import { createTestTrack } from '@dev/testing/tracks';
 import { createRating } from '@/domain/ratings/rating';
 import { createCloudStore } from '@/services/cloud/createCloudStore';

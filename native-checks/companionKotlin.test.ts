@@ -1,9 +1,10 @@
-import { spawnSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { setUpTemporaryDirectories } from '@dev/testing/temporaryDirectories';
+import { ROOT_DIRECTORY } from './support/projectFiles';
+import { runTool } from './support/runTool';
 
-const APP_DIRECTORY = path.join(__dirname, '../android/app');
+const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'android/app');
 const PACKAGE_NAME = 'app.starling.player.companion.core';
 const SOURCE_DIRECTORY = path.join(APP_DIRECTORY, 'src/main/java', ...PACKAGE_NAME.split('.'));
 const TEST_DIRECTORY = path.join(APP_DIRECTORY, 'src/test/java', ...PACKAGE_NAME.split('.'));
@@ -16,26 +17,17 @@ const TEST_CLASS_NAMES = readdirSync(TEST_DIRECTORY)
     .filter((name) => name.endsWith('Test.kt'))
     .map((name) => path.basename(name, '.kt'));
 
-let outputDirectory: string;
+const createDirectory = setUpTemporaryDirectories();
+const outputDirectory = createDirectory();
 
 function runKotlinTool(command: 'kotlinc' | 'kotlin', commandArguments: string[]): string {
     const classPath = [outputDirectory, ...JAR_PATHS].join(path.delimiter);
-    const { status, error, stdout, stderr } = spawnSync(command, ['-cp', classPath, ...commandArguments], {
-        cwd: APP_DIRECTORY,
-        encoding: 'utf8',
-    });
-    if (status !== 0) {
-        throw new Error(`${command} failed: ${error?.message ?? stdout + stderr}`);
-    }
-    return stdout;
+    return runTool(command, ['-cp', classPath, ...commandArguments], APP_DIRECTORY);
 }
 
 beforeAll(() => {
-    outputDirectory = mkdtempSync(path.join(tmpdir(), 'starling-kotlin-'));
     runKotlinTool('kotlinc', ['-d', outputDirectory, SOURCE_DIRECTORY, TEST_DIRECTORY]);
 });
-
-afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
 test.each(TEST_CLASS_NAMES)("the widget's Kotlin passes %s", (className) => {
     const output = runKotlinTool('kotlin', ['org.junit.runner.JUnitCore', `${PACKAGE_NAME}.${className}`]);

@@ -1,7 +1,7 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { withTemporaryDirectory } from '@dev/midi/renderMidiCommand';
+import { withTemporaryDirectory } from '@dev/testing/temporaryDirectories';
 
 const SPECIFICATION = readFileSync('src/specs/NativeMidiRenderer.ts', 'utf8');
 const REACT_COMMON = 'node_modules/react-native/ReactCommon';

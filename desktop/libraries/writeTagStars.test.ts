@@ -1,8 +1,9 @@
 import { linkSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseFile } from 'music-metadata/node';
-import { copyAudioFixture, setUpTemporaryDirectories } from '@dev/testing/desktop';
+import { copyAudioFixture } from '@dev/testing/desktop';
 import { readJsonFixture } from '@dev/testing/fixtures';
+import { setUpTemporaryDirectories } from '@dev/testing/temporaryDirectories';
 import { listNativeTags, type NativeTag } from '@/domain/audio/nativeTags';
 import { readFileMetadata } from './createFileLibrary';
 import { writeTagStars } from './writeTagStars';

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { withTemporaryDirectory } from '../testing/temporaryDirectories';
 
 const REPOSITORY_ROOT = path.join(__dirname, '../..');
 
@@ -27,18 +27,6 @@ export function createInspectArguments(kind: 'midi' | 'bank', bytes: Uint8Array)
 /** Renders to the standard output. Empty `bankBytes` select the built-in bank. */
 export function createRenderArguments(midiBytes: Uint8Array, bankBytes: Uint8Array): CommandArgument[] {
     return ['--bank', bankBytes.length > 0 ? bankBytes : BUILT_IN_BANK_PATH, '--output', '-', midiBytes];
-}
-
-/** Calls `task` with a new directory, and deletes it afterwards. */
-export async function withTemporaryDirectory<Result>(
-    task: (directory: string) => Result | Promise<Result>,
-): Promise<Result> {
-    const directory = mkdtempSync(path.join(tmpdir(), 'starling-midi-'));
-    try {
-        return await task(directory);
-    } finally {
-        rmSync(directory, { recursive: true });
-    }
 }
 
 /** Calls `runCommand` with `commandArguments`, in which bytes are replaced by the paths of temporary files. */

@@ -1,15 +1,7 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Terminal } from '../../desktop/createTerminal';
 import { readFixture } from './fixtures';
-
-/** Returns a function that creates empty directories, all of which are removed after the test file. */
-export function setUpTemporaryDirectories(): () => string {
-    const root = mkdtempSync(path.join(tmpdir(), 'starling-'));
-    afterAll(() => rmSync(root, { recursive: true, force: true }));
-    return () => mkdtempSync(path.join(root, 'test-'));
-}
 
 /** Copies a file of dev/fixtures/audio into `directory`, and returns its path. */
 export function copyAudioFixture(name: string, directory: string, copyName = name): string {

@@ -3,10 +3,10 @@ import { ROOT_DIRECTORY } from './projectFiles';
 
 export const REACT_NATIVE_CLI = 'node_modules/.bin/react-native';
 
-/** Runs `command` in the repository and returns its output. Throws, with that output, if it fails. */
-export function runTool(command: string, commandArguments: string[]): string {
+/** Runs `command` and returns its output. Throws, with that output, if it fails. */
+export function runTool(command: string, commandArguments: string[], cwd = ROOT_DIRECTORY): string {
     const { status, error, stdout, stderr } = spawnSync(command, commandArguments, {
-        cwd: ROOT_DIRECTORY,
+        cwd,
         encoding: 'utf8',
         // Jest sets NODE_ENV to `test`, which Babel would apply to a release bundle.
         env: { ...process.env, NODE_ENV: 'production' },

@@ -1,8 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { withTemporaryDirectory } from '@dev/testing/temporaryDirectories';
 import { getOpenMsxSongPath, TIMGM_BANK_PATH } from '../referenceFiles';
-import { buildRenderMidi, BUILT_IN_BANK_PATH, withTemporaryDirectory } from '../renderMidiCommand';
+import { buildRenderMidi, BUILT_IN_BANK_PATH } from '../renderMidiCommand';
 import { compareAudio, type Similarity } from './compareAudio';
 import { readWav } from './readWav';
 

@@ -1,15 +1,16 @@
 import fs from 'node:fs';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { createFakeFileSystem } from '@dev/fakes/createFakeFileSystem';
 import { installNodeFileModules } from '@dev/testing/installNodeFileModules';
+import { setUpTemporaryDirectories } from '@dev/testing/temporaryDirectories';
 import { hashBytes } from '@/domain/files/hashBytes';
 import { readAllBytes } from '@/domain/files/readableFile';
 import type { FileSystem } from './FileSystem';
 
 const BYTES = Uint8Array.of(1, 2, 3, 250);
-const containerDirectory = fs.mkdtempSync(path.join(tmpdir(), 'starling-files-'));
+const createDirectory = setUpTemporaryDirectories();
+const containerDirectory = createDirectory();
 
 async function createDeviceFileSystem(): Promise<FileSystem> {
     installNodeFileModules(path.join(containerDirectory, 'Documents'));

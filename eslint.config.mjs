@@ -43,7 +43,7 @@ function restrictImports(files, regex, message) {
 }
 
 export default typescript.config(
-    { ignores: ['android', 'ios', '**/build', '**/.expo', 'coverage', 'screenshots'] },
+    { ignores: ['android', 'ios', '**/build', '**/.expo', 'coverage', 'screenshots', 'vendor'] },
     js.configs.recommended,
     typescript.configs.strict,
     react.configs.flat.recommended,

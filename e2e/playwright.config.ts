@@ -4,16 +4,21 @@ import { defineConfig } from '@playwright/test';
 
 const port = process.env.PORT ?? '8099';
 
+const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** macOS applications are not on PATH. */
+const MAC_PATHS = ['Chromium', 'Google Chrome'].map(
+    (name) => `/Applications/${name}.app/Contents/MacOS/${name}`,
+);
+
 function findChromium(): string {
     const directories = (process.env.PATH ?? '').split(path.delimiter);
-    const executablePath =
-        process.env.CHROMIUM_PATH ??
-        ['chromium', 'chromium-browser', 'google-chrome']
-            .flatMap((name) => directories.map((directory) => path.join(directory, name)))
-            .find(existsSync);
+    const commandPaths = COMMAND_NAMES.flatMap((name) =>
+        directories.map((directory) => path.join(directory, name)),
+    );
+    const executablePath = process.env.CHROMIUM_PATH ?? [...MAC_PATHS, ...commandPaths].find(existsSync);
     if (!executablePath) {
         throw new Error(
-            'No chromium on PATH. Install it, or set CHROMIUM_PATH to a Chromium or Chrome executable.',
+            'No Chromium or Chrome was found. Install one, or set CHROMIUM_PATH to its executable.',
         );
     }
     return executablePath;

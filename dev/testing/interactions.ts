@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { advanceTime } from './renderApp';
 
-type TestElement = ReturnType<typeof screen.getByRole>;
+export type TestElement = ReturnType<typeof screen.getByRole>;
 
 export async function pressElement(element: TestElement): Promise<void> {
     fireEvent.press(element);

@@ -34,14 +34,14 @@ test('chunks with the same id form one entry', () => {
 
     const entries = listHistoryEntries(history);
     expect(entries).toMatchObject([{ id: 'import', trackCount: 5 }]);
-    expect(getEntryChanges(history, entries[0])).toHaveLength(5);
+    expect(entries.flatMap((entry) => getEntryChanges(history, entry))).toHaveLength(5);
 });
 
 test('the oldest entries are dropped past the entry limit', () => {
     const entries = listHistoryEntries(recordTaps(EMPTY_HISTORY, MAX_ENTRY_COUNT + 100));
 
     expect(entries).toHaveLength(MAX_ENTRY_COUNT);
-    expect(entries[0].id).toBe('tap-100');
+    expect(entries[0]?.id).toBe('tap-100');
 });
 
 test('a dropped batch leaves no changes behind', () => {

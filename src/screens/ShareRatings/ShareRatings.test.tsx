@@ -1,7 +1,7 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { screen, within } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { pressButton, pressElement, typeText } from '@dev/testing/interactions';
+import { pressButton, pressElement, typeText, type TestElement } from '@dev/testing/interactions';
 import { createTestPhone, renderApp, runEvent } from '@dev/testing/renderApp';
 import { createSharedItem, generateSharedItems } from '@dev/testing/shares';
 import { getTrackByTitle, playAllTracks } from '@dev/testing/tracks';
@@ -43,7 +43,7 @@ async function chooseScope(name: string) {
 }
 
 /** The scope row, which comes first, also has the text "Share". */
-const pressShare = () => pressElement(screen.getAllByRole('button', { name: 'Share' })[1]);
+const pressShare = () => pressElement(screen.getAllByRole('button', { name: 'Share' })[1] as TestElement);
 
 const getQrCodeLink = (): string => screen.UNSAFE_getByType(QRCode).props.value;
 const decodeQrCode = () => readShareLink(getQrCodeLink());

@@ -1,4 +1,4 @@
-import { getStarsByTitle, launchWithSongs } from '@dev/testing/tracks';
+import { getStarsByTitle, getTrackByTitle, launchWithSongs } from '@dev/testing/tracks';
 import { listHistoryEntries } from '@/domain/history/history';
 import { selectShownRating } from '../ratings/selectors';
 import { rateBatch, setStars, toggleLove } from '../ratings/tapThunks';
@@ -11,7 +11,7 @@ async function launchWithTracks() {
     const { store } = await launchWithSongs(['Canopy', 'Lichen']);
     const tracks = selectAllTracks(store.getState());
     const edits = tracks.map((target) => ({ target, values: { stars: 3 } }));
-    return { store, tracks, edits, canopy: tracks[0] };
+    return { store, tracks, edits, canopy: getTrackByTitle(store, 'Canopy') };
 }
 
 test('Undo of a batch restores the earlier rating of each track', async () => {

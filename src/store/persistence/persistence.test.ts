@@ -1,4 +1,5 @@
 import { SETTLE_MS } from '@dev/testing/createTestDevice';
+import { readAllRows } from '@dev/testing/storage';
 import { getStarsByTitle, getTrackByTitle, launchWithSongs, playAllTracks } from '@dev/testing/tracks';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 import { playTracks } from '../queue/thunks';
@@ -17,13 +18,12 @@ async function launchWithRating() {
     return { device, store, storage: services.storage };
 }
 
-async function readAllRows(storage: KeyValueStorage) {
-    return storage.getMany(await storage.getAllKeys());
-}
-
 async function corruptRatingRow(storage: KeyValueStorage, title: string) {
     const rows = Object.entries(await readAllRows(storage));
-    const [[key]] = rows.filter(([rowKey, text]) => rowKey.startsWith('ratings/') && text?.includes(title));
+    const [key] = rows.find(([rowKey, text]) => rowKey.startsWith('ratings/') && text?.includes(title)) ?? [];
+    if (key === undefined) {
+        throw new Error(`No rating row has the title ${title}`);
+    }
     await storage.setMany({ [key]: '{"trunc' });
 }
 

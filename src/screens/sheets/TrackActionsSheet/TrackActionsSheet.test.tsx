@@ -7,6 +7,17 @@ import {
     openTab,
     renderLibrary,
 } from '@dev/testing/library';
+import { renderApp } from '@dev/testing/renderApp';
+
+test('the sheet opens on Now Playing before any navigation', async () => {
+    const { phone } = await renderLibrary();
+    await pressButton('Glaze');
+    await renderApp(phone);
+
+    await pressButton('More');
+
+    expect(screen.getByRole('button', { name: 'Go to album' })).toBeOnTheScreen();
+});
 
 test.each([
     ['Play next', ['Canopy', 'Lichen']],

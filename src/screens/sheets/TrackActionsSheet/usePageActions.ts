@@ -1,7 +1,7 @@
-import { findFocusedRoute, StackActions } from '@react-navigation/native';
+import { findFocusedRoute, NavigationContainerRefContext, StackActions } from '@react-navigation/native';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { SheetAction } from '@/components/sheets/ActionSheet';
 import { getAlbumId } from '@/domain/browse/albums';
@@ -18,10 +18,11 @@ const PAGES = [
 /** Returns "Go to album" and "Go to artist", except where `track` lacks the tag or the page is open. */
 export function usePageActions(track: Track): SheetAction[] {
     const navigation = useRootNavigation();
+    const container = useContext(NavigationContainerRefContext);
     // Read once, so that the actions do not change while the sheet closes.
-    const [rootState] = useState(() => navigation.getState());
-    const isInLibrary = rootState.routes[rootState.index]?.name === 'Library';
-    const focusedRoute = findFocusedRoute(rootState);
+    const [rootState] = useState(() => container?.getRootState());
+    const isInLibrary = rootState?.routes[rootState.index]?.name === 'Library';
+    const focusedRoute = rootState && findFocusedRoute(rootState);
 
     return PAGES.flatMap(({ screen, tab, tag, icon, getId }) => {
         const params = { id: getId(track) };

@@ -27,7 +27,7 @@ export const AlbumCard = memo(function AlbumCard({ album, width }: { album: Albu
             style={{ width }}
             aria-label={title}
             aria-valuetext={joinDetails(artist, describeAverage(summary))}
-            onPress={() => navigation.push('Album', { id: album.id })}
+            onPress={() => navigation.navigate('Album', { id: album.id })}
         >
             {coverTrack && <Artwork track={coverTrack} size={width} />}
             <TitleRow $gap={6}>

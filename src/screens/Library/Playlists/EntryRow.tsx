@@ -23,7 +23,7 @@ export function EntryRow({ entry }: { entry: ListEntry }) {
                 <PlaylistRow
                     playlist={entry.playlist}
                     trailing={<Chevron />}
-                    onPress={() => navigation.push('Playlist', { kind, id })}
+                    onPress={() => navigation.navigate('Playlist', { kind, id })}
                 />
             );
         }

@@ -147,6 +147,14 @@ describe('online lyrics', () => {
         expect(provider.requests).toEqual([]);
     });
 
+    test('an offline phone says that online lyrics are unavailable before any search', async () => {
+        const { phone } = await renderLyrics();
+
+        await runEvent(() => phone.services.network.setOnline(false));
+
+        expect(screen.getByText('Online lyrics unavailable offline')).toBeOnTheScreen();
+    });
+
     test('"Find lyrics automatically" fetches them when Lyrics opens', async () => {
         await renderLyrics();
         await pressButton('Close');

@@ -6,8 +6,10 @@ import { LoadingState } from '@/components/status/LoadingState';
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectIsOnline } from '@/store/lifecycle/slice';
 import { selectShownLyrics } from '@/store/lyricsSearch/selectors';
 import { searchStatusChanged, type SearchFailure, type SearchStatus } from '@/store/lyricsSearch/slice';
+import type { RootState } from '@/store/types';
 import { PAGE_MARGIN } from '@/theme';
 import { LyricsMessage, MESSAGE_ICONS } from './LyricsMessage';
 import { LyricsSearchSheet } from './LyricsSearchSheet';
@@ -18,11 +20,16 @@ const BannerArea = styled.View`
     margin: 0 ${PAGE_MARGIN}px 8px;
 `;
 
+function selectIdleState(state: RootState) {
+    if (state.lyricsSearch.embeddedLyrics === 'undecodable') {
+        return 'undecodable';
+    }
+    return selectIsOnline(state) ? 'none' : 'unavailable';
+}
+
 function MissingLyrics({ track, status }: { track: Track; status: SearchStatus }) {
     const openSheet = useOpenSheet();
-    const idleState = useAppSelector((state) =>
-        state.lyricsSearch.embeddedLyrics === 'undecodable' ? 'undecodable' : 'none',
-    );
+    const idleState = useAppSelector(selectIdleState);
     if (status === 'searching') {
         return <LoadingState message={t('lyrics.searching')} />;
     }

@@ -132,6 +132,12 @@ describe('the comparison', () => {
         expect(screen.getByLabelText('You · 2 stars')).toBeOnTheScreen();
     });
 
+    test("hides the sender's dislike while sync is off", async () => {
+        await receiveShare({ label: 'Maya', items: [createSharedItem({ stars: 1, love: 'dislike' })] });
+
+        expect(screen.getByLabelText('Them · 1 star')).toBeOnTheScreen();
+    });
+
     test('marks which tracks are found', async () => {
         await receiveShare();
 

@@ -7,12 +7,13 @@ import { RatingDisplay } from '@/components/rating/RatingDisplay';
 import { useOpenSheet } from '@/components/sheets/SheetProvider';
 import { TrackRow } from '@/components/tracks/TrackRow';
 import { Caption, Label, TabLabel } from '@/components/Typography';
-import type { RatingValues } from '@/domain/ratings/rating';
+import { getVisibleLove, type RatingValues } from '@/domain/ratings/rating';
 import type { SharedItem } from '@/domain/sharing/share';
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
 import { useAppSelector } from '@/store/hooks';
 import { selectStars, selectVisibleLove } from '@/store/ratings/selectors';
+import { selectIsSyncEnabled } from '@/store/settings/slice';
 import { PAGE_MARGIN } from '@/theme';
 import { TrackActionsSheet } from '../../sheets/TrackActionsSheet';
 
@@ -41,7 +42,8 @@ function NamedRating({ ownerName, stars, love }: RatingValues & { ownerName: str
 }
 
 function SenderRating({ item }: { item: SharedItem }) {
-    return <NamedRating ownerName={t('sharing.comparison.sender')} stars={item.stars} love={item.love} />;
+    const love = getVisibleLove(item.love, useAppSelector(selectIsSyncEnabled));
+    return <NamedRating ownerName={t('sharing.comparison.sender')} stars={item.stars} love={love} />;
 }
 
 function OwnRating({ ratingKey }: { ratingKey: string }) {

@@ -65,6 +65,16 @@ describe('the queue', () => {
 
         expect(player.state).toMatchObject({ isPlaying: true, currentItem: { title: 'Lichen' } });
     });
+
+    test('removing the last track while it plays under "repeat all" plays the first one', async () => {
+        const { store, player } = await startPlayback(2);
+        store.dispatch(repeatModeCycled());
+
+        store.dispatch(removeQueuedTrack(2));
+        await jest.advanceTimersByTimeAsync(SETTLE_MS);
+
+        expect(player.state).toMatchObject({ isPlaying: true, currentItem: { title: 'Canopy' } });
+    });
 });
 
 describe('transport', () => {

@@ -81,7 +81,9 @@ export function removeQueuedTrack(queueIndex: number): AppThunk {
         } else if (queue.currentIndex < queue.trackIds.length) {
             dispatch(replaceQueue(queue, { shouldPlay: selectIsPlaying(state) }));
         } else {
-            dispatch(replaceQueue({ ...queue, currentIndex: 0 }, { shouldPlay: false }));
+            const repeatsQueue = state.queue.repeatMode === 'all' && queue.trackIds.length > 0;
+            const shouldPlay = repeatsQueue && selectIsPlaying(state);
+            dispatch(replaceQueue({ ...queue, currentIndex: 0 }, { shouldPlay }));
         }
     };
 }

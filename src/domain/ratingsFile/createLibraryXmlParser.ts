@@ -8,6 +8,11 @@ const SECTION_DEPTH = 3;
 const TRACK_DEPTH = 4;
 const FIELD_DEPTH = 5;
 
+/** No library comes near these. Without them, other XML of the allowed size could exhaust the memory. */
+const MAX_DEPTH = 100;
+const MAX_FIELD_COUNT = 1000;
+const MAX_TEXT_LENGTH = 1e6;
+
 /** The text of each value by its key, and `true` for `<true/>`. */
 type TrackFields = Map<string, string | true>;
 
@@ -72,7 +77,13 @@ export function createLibraryXmlParser(onTrack: (track: RatingsFileTrack) => voi
     };
 
     return {
-        write: (chunk) => parser.write(chunk),
+        write(chunk) {
+            parser.write(chunk);
+            if (depth > MAX_DEPTH || fields.size > MAX_FIELD_COUNT || text.length > MAX_TEXT_LENGTH) {
+                const message = `Not a library: depth ${depth}, ${fields.size} fields, text length ${text.length}`;
+                throw new RatingsFileError('unreadable', message);
+            }
+        },
         end() {
             parser.close();
             if (!hasTracksKey) {

@@ -155,6 +155,20 @@ describe('rejections', () => {
         expect(file.readRange).not.toHaveBeenCalled();
     });
 
+    test.each([
+        ['text', 'text'],
+        ['nesting', '<ab>'],
+    ])('XML at the size limit with endless %s is rejected early', async (_description, unit) => {
+        const readRange = jest.fn(async (position: number, length: number) =>
+            encodeText((position === 0 ? '<ab>' : '').padEnd(length, unit)),
+        );
+
+        const result = readRatingsFile({ name: 'Library.xml', size: MAX_RATINGS_FILE_SIZE, readRange });
+
+        await expect(result).rejects.toMatchObject({ reason: 'unreadable' });
+        expect(readRange.mock.calls.length).toBeLessThan(30);
+    });
+
     test('a file over the track limit is rejected', async () => {
         const text = `title,artist,stars\n${'a,b,1\n'.repeat(MAX_RATINGS_FILE_TRACK_COUNT + 1)}`;
         await expect(readText(text)).rejects.toMatchObject({ reason: 'tooManyTracks' });

@@ -126,6 +126,12 @@ describe('an invalid payload', () => {
 });
 
 describe('the size limit', () => {
+    test('accepts a payload that inflates exactly to it', async () => {
+        const payload = createPayload('"Ada"\n["Canopy","Fern Radio",5,0]'.padEnd(MAX_SHARE_BYTE_COUNT));
+
+        expect((await decodeShare(payload)).items).toHaveLength(1);
+    });
+
     test('refuses a payload that inflates one byte past it', async () => {
         const payload = createInflatingPayload(MAX_SHARE_BYTE_COUNT + 1);
 

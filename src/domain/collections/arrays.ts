@@ -8,8 +8,12 @@ export function hasSameItems<Item>(left: readonly Item[], right: readonly Item[]
     return left.length === right.length && left.every((item, index) => item === right[index]);
 }
 
-export function groupItems<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
-    const groups = new Map<Key, Item[]>();
+/** Adds `items` to `groups`, and returns it. */
+export function groupItems<Item, Key>(
+    items: readonly Item[],
+    getKey: (item: Item) => Key,
+    groups = new Map<Key, Item[]>(),
+): Map<Key, Item[]> {
     for (const item of items) {
         const key = getKey(item);
         const group = groups.get(key);

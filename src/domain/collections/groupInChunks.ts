@@ -5,17 +5,9 @@ import { groupItems } from './arrays';
 export async function groupInChunks<Item, Key>(
     items: readonly Item[],
     getKey: (item: Item) => Key,
+    chunkSize?: number,
 ): Promise<Map<Key, Item[]>> {
     const groups = new Map<Key, Item[]>();
-    await processInChunks(items, (chunk) => {
-        groupItems(chunk, getKey).forEach((chunkGroup, key) => {
-            const group = groups.get(key);
-            if (group) {
-                group.push(...chunkGroup);
-            } else {
-                groups.set(key, chunkGroup);
-            }
-        });
-    });
+    await processInChunks(items, (chunk) => groupItems(chunk, getKey, groups), chunkSize);
     return groups;
 }

@@ -1,6 +1,7 @@
 import { hashText } from '../text/hashText';
 
-const SHARD_COUNT = 256;
+/** Stored rows depend on it. A shard of 100,000 ratings takes under 100 KB. */
+const SHARD_COUNT = 512;
 
 type Shard<Value> = Record<string, Value>;
 
@@ -13,7 +14,7 @@ export type ShardedMap<Value> = Readonly<Record<string, Readonly<Shard<Value>>>>
 /** A key and its new value. `undefined` deletes the entry. */
 export type EntryUpdate<Value> = readonly [key: string, value: Value | undefined];
 
-function getShardIndex(key: string): number {
+export function getShardIndex(key: string): number {
     return hashText(key) % SHARD_COUNT;
 }
 

@@ -1,10 +1,12 @@
 import { importedTracksStored } from '../importedTracks/slice';
 import { applyInitialRatings } from '../ratings/thunks';
 import { flushStorage } from '../storage/thunks';
-import type { AppDispatch } from '../types';
+import { selectAllTracks } from '../tracks/selectors';
+import type { AppDispatch, RootState } from '../types';
 import type { NewTrack } from './createTrackFromFile';
 
-const FLUSH_INTERVAL_MS = 1000;
+const MIN_FLUSH_INTERVAL_MS = 1000;
+const FLUSH_INTERVAL_MS_PER_TRACK = 0.2;
 
 export interface TrackBuffer {
     addTrack(newTrack: NewTrack): void;
@@ -12,10 +14,14 @@ export interface TrackBuffer {
 }
 
 /**
- * Stores new tracks at most once a second, because each change sorts the track lists again. A kill loses no
- * buffered track: its file is in place, and the next launch adopts it.
+ * Stores new tracks at intervals that grow with the library, because each change indexes all of it again.
+ * A kill loses no buffered track: its file is in place, and the next launch adopts it.
  */
-export function createTrackBuffer(dispatch: AppDispatch): TrackBuffer {
+export function createTrackBuffer(dispatch: AppDispatch, state: RootState): TrackBuffer {
+    const flushIntervalMs = Math.max(
+        MIN_FLUSH_INTERVAL_MS,
+        selectAllTracks(state).length * FLUSH_INTERVAL_MS_PER_TRACK,
+    );
     const bufferedTracks: NewTrack[] = [];
     let flushedAt = Date.now();
 
@@ -36,7 +42,7 @@ export function createTrackBuffer(dispatch: AppDispatch): TrackBuffer {
     return {
         addTrack(newTrack) {
             bufferedTracks.push(newTrack);
-            if (Date.now() - flushedAt >= FLUSH_INTERVAL_MS) {
+            if (Date.now() - flushedAt >= flushIntervalMs) {
                 flushTracks();
             }
         },

@@ -52,7 +52,7 @@ function processFiles(files: readonly ExternalFile[], importer: FileImporter): A
 /** Resolves with the tracks of `files`, duplicates included, under the names with which they were picked. */
 function importAudioFiles(files: readonly ExternalFile[]): AppThunk<Promise<ImportedTrack[]>> {
     return async (dispatch, getState, services) => {
-        const { addTrack, flushTracks } = createTrackBuffer(dispatch);
+        const { addTrack, flushTracks } = createTrackBuffer(dispatch, getState());
         const pickedTracks: ImportedTrack[] = [];
         const newTracksById = new Map<string, ImportedTrack>();
         const addedAt = Date.now();

@@ -12,8 +12,8 @@ const DELETIONS_PER_CHUNK = 50;
 
 /** A file that cannot be read is kept, and tried again at the next launch. */
 function adoptAudioFiles(entries: readonly FileEntry[]): AppThunk<Promise<void>> {
-    return async (dispatch, _getState, services) => {
-        const { addTrack, flushTracks } = createTrackBuffer(dispatch);
+    return async (dispatch, getState, services) => {
+        const { addTrack, flushTracks } = createTrackBuffer(dispatch, getState());
         for (const { name, modifiedAt } of entries) {
             const path = `${AUDIO_DIRECTORY}/${name}`;
             const contentHash = getBaseName(name);

@@ -1,9 +1,9 @@
-import { processInChunks } from '@/domain/async/processInChunks';
 import { findHistoryEntry, getEntryChanges, type HistoryEntry } from '@/domain/history/history';
 import { isSuperseded, toRatingValues, type HistoryChange } from '@/domain/history/historyChange';
 import { createId } from '@/domain/ids/createId';
 import { computeEditTime, createRating, getRatingTarget, type Rating } from '@/domain/ratings/rating';
 import { noticeDismissed, selectNotice } from '../notice/slice';
+import { changeRatingsInChunks } from '../ratings/changeRatingsInChunks';
 import { selectShownRating } from '../ratings/selectors';
 import { applyRatings } from '../ratings/thunks';
 import type { AppThunk, RootState } from '../types';
@@ -40,10 +40,13 @@ export function revertHistoryEntry(entryId: string): AppThunk<Promise<number>> {
         }
         const origin = entry.origin === 'import' ? 'import' : 'phone';
         const reversalId = createId();
-        await processInChunks(getEntryChanges(history, entry), (changes) => {
+        const revertChunk = (changes: HistoryChange[]) => {
             const reversals = changes.flatMap((change) => createReversal(getState(), entry, change));
             dispatch(applyRatings(reversals, origin, reversalId));
-        });
+        };
+        await dispatch(
+            changeRatingsInChunks(getEntryChanges(history, entry), (change) => change.ratingKey, revertChunk),
+        );
         return findHistoryEntry(getState().history, reversalId)?.trackCount ?? 0;
     };
 }

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import { EMPTY_QUEUE, type Queue, type RepeatMode } from '@/domain/queue/queue';
 import type { Track } from '@/domain/tracks/track';
 
@@ -19,6 +19,8 @@ const slice = createSlice({
     initialState,
     reducers: {
         queueChanged(state, action: PayloadAction<Partial<Queue>>) {
+            // Immer skips a frozen array; otherwise it would visit every track id.
+            Object.values(action.payload).forEach((value) => freeze(value));
             Object.assign(state, action.payload);
         },
         repeatModeCycled(state) {

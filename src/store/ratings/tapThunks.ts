@@ -1,9 +1,9 @@
-import { processInChunks } from '@/domain/async/processInChunks';
 import { createId } from '@/domain/ids/createId';
 import type { Love, RatingEdit, RatingTarget, RatingValues } from '@/domain/ratings/rating';
 import { t } from '@/i18n';
 import { noticeDismissed, selectNotice, undoOffered } from '../notice/slice';
 import type { AppThunk } from '../types';
+import { changeRatingsInChunks } from './changeRatingsInChunks';
 import { selectStars, selectVisibleLove } from './selectors';
 import { editRatings } from './thunks';
 
@@ -63,10 +63,11 @@ export function rateBatch(
 ): AppThunk<Promise<void>> {
     return async (dispatch) => {
         const entryId = createId();
-        await processInChunks(targets, (chunk) => {
+        function rateChunk(chunk: RatingTarget[]): void {
             const edits = chunk.map((target) => ({ target, values }));
             dispatch(editRatings(edits, 'phone', entryId));
-        });
+        }
+        await dispatch(changeRatingsInChunks(targets, (target) => target.ratingKey, rateChunk));
         dispatch(undoOffered({ message, undoEntryId: entryId }));
     };
 }

@@ -1,15 +1,17 @@
-import { processInChunks } from '@/domain/async/processInChunks';
 import { getEntry, listValues } from '@/domain/collections/shardedMap';
 import { createId } from '@/domain/ids/createId';
 import type { Rating } from '@/domain/ratings/rating';
 import { isNewerThanIndex, type RatingIndex } from '@/domain/sync/ratingIndex';
 import { hasLostOwnFile } from '@/domain/sync/syncCursor';
 import type { CloudStore, PullResult } from '@/services/cloud/CloudStore';
+import { changeRatingsInChunks } from '../ratings/changeRatingsInChunks';
 import { syncStatesChanged } from '../ratings/slice';
 import { applyRatings } from '../ratings/thunks';
 import { syncProgressed } from '../syncActivity/slice';
 import { fullMergeFinished, fullMergeStarted } from './slice';
 import { advanceCursor, type SyncSession } from './syncSession';
+
+const getRatingKey = (rating: Rating) => rating.trackId;
 
 /** Merges what was pulled, and advances the cursor once that is durably stored. */
 async function storePullResult(
@@ -26,7 +28,7 @@ async function storePullResult(
 
     const batchId = createId();
     let mergedCount = 0;
-    await processInChunks([...ratings.values()], (chunk) => {
+    function mergeChunk(chunk: Rating[]): void {
         for (const { rating } of dispatch(applyRatings(chunk, 'sync', batchId))) {
             if (rating.syncState === 'conflict') {
                 logger.info(
@@ -36,7 +38,8 @@ async function storePullResult(
         }
         mergedCount += chunk.length;
         onProgress?.(mergedCount / ratings.size);
-    });
+    }
+    await dispatch(changeRatingsInChunks(Array.from(ratings.values()), getRatingKey, mergeChunk));
     if (ratings.size > 0) {
         await persistence.flush();
     }
@@ -45,7 +48,7 @@ async function storePullResult(
 
 /** Marks each local record pending if the cloud lacks it or holds it older, and otherwise synced. */
 function resetSyncStates({ dispatch, getState }: SyncSession, cloudRatings: RatingIndex): Promise<void> {
-    return processInChunks(listValues(getState().ratings), (chunk) => {
+    function resetChunk(chunk: Rating[]): void {
         const { ratings } = getState();
         const changedRatings = chunk.flatMap(({ trackId }): Rating[] => {
             // The user may have changed or deleted the record since the list was made.
@@ -57,7 +60,8 @@ function resetSyncStates({ dispatch, getState }: SyncSession, cloudRatings: Rati
             return rating.syncState === syncState ? [] : [{ ...rating, syncState }];
         });
         dispatch(syncStatesChanged(changedRatings));
-    });
+    }
+    return dispatch(changeRatingsInChunks(listValues(getState().ratings), getRatingKey, resetChunk));
 }
 
 async function runFullMerge(session: SyncSession, cloudStore: CloudStore): Promise<PullResult> {

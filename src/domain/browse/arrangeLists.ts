@@ -1,4 +1,6 @@
-import { sortDescending } from '../collections/sorting';
+import { filterInChunks } from '../collections/filterInChunks';
+import { groupInChunks } from '../collections/groupInChunks';
+import { sortDescendingInChunks } from '../collections/sorting';
 import { compileRule } from '../smartPlaylists/compileRule';
 import { LOVED_RULE, TOP_RATED_RULE, UNRATED_RULE } from '../smartPlaylists/templates';
 import { compareText } from '../text/foldText';
@@ -9,76 +11,88 @@ import type { BrowseIndex } from './browseIndex';
 import type { AlbumSort, ArtistSort, RatingFilter, SongSort } from './listOptions';
 import { getAverageStars, summarizeRatings } from './ratingSummary';
 import { matchesSource, type SourceFilter } from './sourceFilter';
-import { compareTitles } from './titleOrder';
 import type { TrackGroup } from './trackGroup';
 import type { TrackLookup } from './trackLookup';
 import { createSortValueReader } from './trackSorts';
 
+const GROUPS_PER_CHUNK = 100;
 const FILTER_RULES = { unrated: UNRATED_RULE, topRated: TOP_RATED_RULE, loved: LOVED_RULE };
 
 function sortByAverageStars<Group extends TrackGroup>(
     groups: readonly Group[],
     lookup: TrackLookup,
-): Group[] {
-    return sortDescending(groups, ({ tracks }) => getAverageStars(summarizeRatings(tracks, lookup)) ?? 0);
+): Promise<Group[]> {
+    return sortDescendingInChunks(
+        groups,
+        ({ tracks }) => getAverageStars(summarizeRatings(tracks, lookup)) ?? 0,
+        GROUPS_PER_CHUNK,
+    );
 }
 
-export function sortSongs(
+export async function sortSongs(
     { songs, artists }: BrowseIndex,
     sort: SongSort,
     lookup: TrackLookup,
-): readonly Track[] {
+): Promise<readonly Track[]> {
     switch (sort) {
         case 'title':
             return songs.items;
         case 'artist':
             return artists.items.flatMap((artist) => artist.tracks);
         default:
-            return sortDescending(songs.items, createSortValueReader(sort, lookup));
+            return sortDescendingInChunks(songs.items, createSortValueReader(sort, lookup));
     }
 }
 
-export function sortAlbums({ albums }: BrowseIndex, sort: AlbumSort, lookup: TrackLookup): readonly Album[] {
+/** The albums of one artist keep their order. */
+async function sortByArtist(albums: readonly Album[]): Promise<Album[]> {
+    const albumsByArtist = await groupInChunks(albums, (album) => album.artistSortKey);
+    const sortKeys = Array.from(albumsByArtist.keys()).sort(compareText);
+    return sortKeys.flatMap((sortKey) => albumsByArtist.get(sortKey) ?? []);
+}
+
+export async function sortAlbums(
+    { albums }: BrowseIndex,
+    sort: AlbumSort,
+    lookup: TrackLookup,
+): Promise<readonly Album[]> {
     switch (sort) {
         case 'title':
             return albums.items;
         case 'artist':
-            return albums.items
-                .slice()
-                .sort(
-                    (left, right) =>
-                        compareText(left.artistSortKey, right.artistSortKey) || compareTitles(left, right),
-                );
+            return sortByArtist(albums.items);
         case 'rating':
             return sortByAverageStars(albums.items, lookup);
         case 'added':
-            return sortDescending(albums.items, (album) => album.addedAt);
+            return sortDescendingInChunks(albums.items, (album) => album.addedAt);
         case 'year':
-            return sortDescending(albums.items, (album) => album.year ?? 0);
+            return sortDescendingInChunks(albums.items, (album) => album.year ?? 0);
     }
 }
 
-export function sortArtists(
+export async function sortArtists(
     { artists }: BrowseIndex,
     sort: ArtistSort,
     lookup: TrackLookup,
-): readonly Artist[] {
+): Promise<readonly Artist[]> {
     switch (sort) {
         case 'name':
             return artists.items;
         case 'rating':
             return sortByAverageStars(artists.items, lookup);
         case 'songCount':
-            return sortDescending(artists.items, (artist) => artist.tracks.length);
+            return sortDescendingInChunks(artists.items, (artist) => artist.tracks.length);
     }
 }
 
-export function filterByRating(
+export async function filterByRating(
     tracks: readonly Track[],
     filter: RatingFilter,
     lookup: TrackLookup,
-): readonly Track[] {
-    return filter === 'all' ? tracks : tracks.filter(compileRule(FILTER_RULES[filter], lookup, Date.now()));
+): Promise<readonly Track[]> {
+    return filter === 'all'
+        ? tracks
+        : filterInChunks(tracks, compileRule(FILTER_RULES[filter], lookup, Date.now()));
 }
 
 export function filterBySource(tracks: readonly Track[], source: SourceFilter): readonly Track[] {

@@ -1,4 +1,5 @@
 import { processInChunks } from '../async/processInChunks';
+import { filterInChunks } from '../collections/filterInChunks';
 import { createTrackMatcher } from '../tracks/createTrackMatcher';
 import type { Track } from '../tracks/track';
 import type { Rating } from './rating';
@@ -14,12 +15,12 @@ export async function deriveRatingLinks(
     const links = new Map<string, string[]>();
     const localKeys = new Set<string>();
     await processInChunks(tracks, (chunk) => chunk.forEach((track) => localKeys.add(track.ratingKey)));
-    const foreignRatings = ratings.filter((rating) => !localKeys.has(rating.trackId));
+    const foreignRatings = await filterInChunks(ratings, (rating) => !localKeys.has(rating.trackId));
     if (foreignRatings.length === 0 || tracks.length === 0) {
         return links;
     }
 
-    const matchTrack = createTrackMatcher(tracks);
+    const matchTrack = await createTrackMatcher(tracks);
     await processInChunks(foreignRatings, (chunk) => {
         for (const rating of chunk) {
             const track = matchTrack(rating);

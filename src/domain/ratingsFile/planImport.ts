@@ -26,7 +26,7 @@ async function matchFileTracks(fileTracks: readonly RatingsFileTrack[], tracks: 
     await processInChunks(tracks, (chunk) =>
         chunk.forEach((track) => tracksByKey.set(track.ratingKey, track)),
     );
-    const matchTrack = createTrackMatcher(tracks);
+    const matchTrack = await createTrackMatcher(tracks);
     const matchesByKey = new Map<string, Match>();
     const unmatched: RatingsFileTrack[] = [];
 

@@ -46,11 +46,9 @@ const LOOKUP: TrackLookup = {
 };
 
 /** Returns the one-letter titles of the matches, joined. */
-function evaluateTitles(criteria: Partial<Criteria>): string {
+async function evaluateTitles(criteria: Partial<Criteria>): Promise<string> {
     const compiled = compileCriteria(createSmartPlaylist('Test', criteria), LOOKUP, NOW_MS);
-    return findMatches(TRACKS, compiled)
-        .map((track) => track.title)
-        .join('');
+    return (await findMatches(TRACKS, compiled)).map((track) => track.title).join('');
 }
 
 test.each<Rule & { expected: string }>([
@@ -74,8 +72,8 @@ test.each<Rule & { expected: string }>([
     { field: 'lastPlayedAt', op: 'notWithinDays', value: 30, expected: 'ACD' },
     { field: 'addedAt', op: 'withinDays', value: 30, expected: 'BC' },
     { field: 'addedAt', op: 'notWithinDays', value: 30, expected: 'AD' },
-])('the rule $field $op $value matches $expected', ({ expected, ...rule }) => {
-    expect(evaluateTitles({ rules: [rule] })).toBe(expected);
+])('the rule $field $op $value matches $expected', async ({ expected, ...rule }) => {
+    expect(await evaluateTitles({ rules: [rule] })).toBe(expected);
 });
 
 const TWO_RULES: Rule[] = [
@@ -94,14 +92,14 @@ test.each<[string, Partial<Criteria>, string]>([
     ['the rating sort descends, with ties by title', { sort: 'rating' }, 'BADC'],
     ['the added sort descends, with ties by title', { sort: 'added' }, 'CBAD'],
     ['the last played sort puts unplayed tracks last', { sort: 'lastPlayed' }, 'BACD'],
-])('%s', (_behavior, criteria, expectedTitles) => {
-    expect(evaluateTitles(criteria)).toBe(expectedTitles);
+])('%s', async (_behavior, criteria, expectedTitles) => {
+    expect(await evaluateTitles(criteria)).toBe(expectedTitles);
 });
 
-test('random seeds reach every order', () => {
+test('random seeds reach every order', async () => {
     const orders = Array.from({ length: 500 }, (_, index) =>
         evaluateTitles({ sort: 'random', randomSeed: `${index}-random-seed` }),
     );
 
-    expect(new Set(orders).size).toBe(24);
+    expect(new Set(await Promise.all(orders)).size).toBe(24);
 });

@@ -2,7 +2,8 @@ import { matchesSource } from '../browse/sourceFilter';
 import { compareTitles } from '../browse/titleOrder';
 import type { TrackLookup } from '../browse/trackLookup';
 import { createSortValueReader } from '../browse/trackSorts';
-import { findLowerBound, sortDescending } from '../collections/sorting';
+import { filterInChunks } from '../collections/filterInChunks';
+import { findLowerBound, sortDescendingInChunks } from '../collections/sorting';
 import { hashText } from '../text/hashText';
 import type { Track } from '../tracks/track';
 import { compileRule, type TrackPredicate } from './compileRule';
@@ -49,8 +50,14 @@ export function compileCriteria(criteria: Criteria, lookup: TrackLookup, nowMs: 
 }
 
 /** Returns every matching track, sorted. `tracksByTitle` must be in the order of `compareTitles`. */
-export function findMatches(tracksByTitle: readonly Track[], criteria: CompiledCriteria): Track[] {
-    return sortDescending(tracksByTitle.filter(criteria.isMatch), criteria.getSortValue);
+export async function findMatches(
+    tracksByTitle: readonly Track[],
+    criteria: CompiledCriteria,
+): Promise<Track[]> {
+    return sortDescendingInChunks(
+        await filterInChunks(tracksByTitle, criteria.isMatch),
+        criteria.getSortValue,
+    );
 }
 
 function findSortedIndex(

@@ -1,4 +1,4 @@
-import { groupItems } from '../collections/arrays';
+import { groupInChunks } from '../collections/groupInChunks';
 import { foldText } from '../text/foldText';
 import type { Track, TrackIdentity } from './track';
 
@@ -9,6 +9,11 @@ export type TrackQuery = Pick<TrackIdentity, 'title' | 'artist'> & Partial<Track
 
 /** Returns the local track that `query` describes, or `null` if there is none or it is ambiguous. */
 export type MatchTrack<Matched extends Track = Track> = (query: TrackQuery) => Matched | null;
+
+interface TrackFinder<Matched extends Track> {
+    findByCatalogId(catalogId: string): Matched[];
+    findByTitle(foldedTitle: string): Matched[];
+}
 
 function getFoldedOriginalTitle(track: Track): string {
     return track.originalTitle === null ? track.foldedTitle : foldText(track.originalTitle);
@@ -37,30 +42,50 @@ function pickTrackByAlbum<Matched extends Track>(
     return pickUniqueTrack(candidates.filter((track) => track.foldedAlbum === foldedAlbum));
 }
 
-/**
- * Indexes `tracks` for the one matching rule of sync, imports, shares and the desktop command: by catalog
- * id, else by folded title and non-empty artist with a compatible duration. The album breaks a tie.
- */
-export function createTrackMatcher<Matched extends Track>(tracks: readonly Matched[]): MatchTrack<Matched> {
-    const tracksByCatalogId = groupItems(tracks, (track) => track.catalogId);
-    const tracksByTitle = groupItems(tracks, getFoldedOriginalTitle);
-
-    function findCandidates({ catalogId, title, artist, durationMs }: TrackQuery): Matched[] {
-        const catalogTracks = catalogId ? tracksByCatalogId.get(catalogId) : undefined;
-        if (catalogTracks) {
-            return catalogTracks;
-        }
-        const foldedArtist = foldText(artist ?? '');
-        if (foldedArtist === '') {
-            return [];
-        }
-        return (tracksByTitle.get(foldText(title)) ?? []).filter(
-            (track) => track.foldedArtist === foldedArtist && hasCompatibleDuration(track, durationMs),
-        );
+function findCandidates<Matched extends Track>(
+    finder: TrackFinder<Matched>,
+    { catalogId, title, artist, durationMs }: TrackQuery,
+): Matched[] {
+    const catalogTracks = catalogId ? finder.findByCatalogId(catalogId) : [];
+    if (catalogTracks.length > 0) {
+        return catalogTracks;
     }
+    const foldedArtist = foldText(artist ?? '');
+    if (foldedArtist === '') {
+        return [];
+    }
+    return finder
+        .findByTitle(foldText(title))
+        .filter((track) => track.foldedArtist === foldedArtist && hasCompatibleDuration(track, durationMs));
+}
 
-    return (query) => {
-        const candidates = findCandidates(query);
-        return pickUniqueTrack(candidates) ?? pickTrackByAlbum(candidates, query.album);
+/**
+ * The one matching rule of sync, imports, shares and the desktop command: by catalog id, else by folded
+ * title and non-empty artist with a compatible duration. The album breaks a tie.
+ */
+function matchQuery<Matched extends Track>(finder: TrackFinder<Matched>, query: TrackQuery): Matched | null {
+    const candidates = findCandidates(finder, query);
+    return pickUniqueTrack(candidates) ?? pickTrackByAlbum(candidates, query.album);
+}
+
+/** Indexes `tracks` in chunks, for matching many queries. */
+export async function createTrackMatcher<Matched extends Track>(
+    tracks: readonly Matched[],
+): Promise<MatchTrack<Matched>> {
+    const tracksByCatalogId = await groupInChunks(tracks, (track) => track.catalogId);
+    const tracksByTitle = await groupInChunks(tracks, getFoldedOriginalTitle);
+    const finder: TrackFinder<Matched> = {
+        findByCatalogId: (catalogId) => tracksByCatalogId.get(catalogId) ?? [],
+        findByTitle: (foldedTitle) => tracksByTitle.get(foldedTitle) ?? [],
     };
+    return (query) => matchQuery(finder, query);
+}
+
+/** Matches one query synchronously, by scanning `tracks`. */
+export function findMatchingTrack(tracks: readonly Track[], query: TrackQuery): Track | null {
+    const finder: TrackFinder<Track> = {
+        findByCatalogId: (catalogId) => tracks.filter((track) => track.catalogId === catalogId),
+        findByTitle: (foldedTitle) => tracks.filter((track) => getFoldedOriginalTitle(track) === foldedTitle),
+    };
+    return matchQuery(finder, query);
 }

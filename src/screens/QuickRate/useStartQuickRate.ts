@@ -7,8 +7,8 @@ import { useRootNavigation } from '../routes';
 export function useStartQuickRate(): (tracks: readonly Track[]) => void {
     const dispatch = useAppDispatch();
     const navigation = useRootNavigation();
-    return (tracks) => {
-        if (dispatch(startQuickRate(tracks))) {
+    return async (tracks) => {
+        if (await dispatch(startQuickRate(tracks))) {
             navigation.navigate('QuickRate');
         }
     };

@@ -9,14 +9,17 @@ import { selectTrackMatcher } from '@/store/sharedLists/selectors';
 
 /** Compares `items` with the user's music and stars, in chunks. Returns `undefined` until the first result. */
 export function useShareComparison(items: SharedItem[]): ShareComparison | undefined {
-    const matchTrack = useAppSelector((state) =>
+    const pendingMatcher = useAppSelector((state) =>
         selectIsLibrarySettled(state) ? selectTrackMatcher(state) : undefined,
     );
     const ratings = useAppSelector((state) => state.ratings);
     const ratingLinks = useAppSelector((state) => state.ratingLinks);
 
     const { result: matches } = useAsyncResult(
-        useCallback(async () => matchTrack && matchItems(items, matchTrack), [items, matchTrack]),
+        useCallback(
+            async () => pendingMatcher && matchItems(items, await pendingMatcher),
+            [items, pendingMatcher],
+        ),
     );
     const { result: comparison } = useAsyncResult(
         useCallback(

@@ -2,6 +2,7 @@ import { processInChunks } from '@/domain/async/processInChunks';
 import type { TrackReference } from '@/domain/backup/backup';
 import { listEntries } from '@/domain/collections/shardedMap';
 import type { ScheduleDefinition } from '@/domain/schedules/schedule';
+import { findMatchingTrack, type MatchTrack } from '@/domain/tracks/createTrackMatcher';
 import { selectLibraryTrack } from '../library/selectors';
 import { selectAttachedLyrics } from '../lyrics/selectors';
 import { lyricsRemoved } from '../lyrics/slice';
@@ -10,17 +11,23 @@ import { playStatsStored } from '../playStats/slice';
 import { unresolvedReferencesChanged } from '../recovery/slice';
 import { scheduleUpdated, selectSchedules } from '../schedules/slice';
 import { selectTrackMatcher } from '../sharedLists/selectors';
+import { selectAllTracks } from '../tracks/selectors';
 import type { AppThunk, RootState } from '../types';
 import { attachMissingLyrics, mergePlayStats } from './mergeTrackData';
 
-function selectLocalTrackId(state: RootState, reference: TrackReference): string | undefined {
-    return (selectLibraryTrack(state, reference.id) ?? selectTrackMatcher(state)(reference))?.id;
+function selectLocalTrackId(
+    state: RootState,
+    reference: TrackReference,
+    matchTrack: MatchTrack,
+): string | undefined {
+    return (selectLibraryTrack(state, reference.id) ?? matchTrack(reference))?.id;
 }
 
 /** Returns the id that the target of a restored schedule has on this device. */
 export function selectLocalTargetId(state: RootState, { targetId }: ScheduleDefinition): string {
     const reference = state.recovery.unresolvedReferences.find(({ id }) => id === targetId);
-    return (reference && selectLocalTrackId(state, reference)) ?? targetId;
+    const matchTrack: MatchTrack = (query) => findMatchingTrack(selectAllTracks(state), query);
+    return (reference && selectLocalTrackId(state, reference, matchTrack)) ?? targetId;
 }
 
 /** `localIds` maps each id from another device to the id of the same track here. */
@@ -58,11 +65,15 @@ export function relinkTracks(): AppThunk<Promise<void>> {
             }
         }
 
+        if (getState().recovery.unresolvedReferences.length === 0) {
+            return;
+        }
+        const matchTrack = await selectTrackMatcher(getState());
         const resolvedIds = new Set<string>();
         const changedIds = new Map<string, string>();
         await processInChunks(getState().recovery.unresolvedReferences, (references) => {
             for (const reference of references) {
-                const localId = selectLocalTrackId(getState(), reference);
+                const localId = selectLocalTrackId(getState(), reference, matchTrack);
                 if (localId === undefined) {
                     continue;
                 }

@@ -1,9 +1,9 @@
-import { processInChunks } from '@/domain/async/processInChunks';
 import type { Backup, TrackReference } from '@/domain/backup/backup';
 import type { Rating } from '@/domain/ratings/rating';
 import { DEFAULT_PREFERENCES, type Preferences } from '@/domain/settings/settings';
 import { selectLibraryTrack } from '../library/selectors';
 import { playlistStored } from '../playlists/slice';
+import { changeRatingsInChunks } from '../ratings/changeRatingsInChunks';
 import { applyRatings } from '../ratings/thunks';
 import { unresolvedReferencesChanged } from '../recovery/slice';
 import { saveSchedule } from '../schedules/saveSchedule';
@@ -75,12 +75,13 @@ export function restoreBackup(
     return async (dispatch, getState) => {
         dispatch(restorePreferences(backup.preferences));
         let restoredCount = 0;
-        await processInChunks(backup.ratings, (chunk) => {
+        function restoreChunk(chunk: Backup['ratings']): void {
             const ratings = chunk.map((rating): Rating => ({ ...rating, syncState: 'local' }));
             dispatch(applyRatings(ratings, 'restore'));
             restoredCount += chunk.length;
             onProgress?.(restoredCount / backup.ratings.length);
-        });
+        }
+        await dispatch(changeRatingsInChunks(backup.ratings, (rating) => rating.trackId, restoreChunk));
         await dispatch(restoreLists(backup));
         await dispatch(mergePlayStats(backup.playStats));
         dispatch(attachMissingLyrics(backup.lyrics));

@@ -2,7 +2,7 @@ import { createTestDevice, SETTLE_MS } from '@dev/testing/createTestDevice';
 import { createTestTrack } from '@dev/testing/tracks';
 import type { ListOptions } from '@/domain/browse/listOptions';
 import { importedTracksStored } from '../importedTracks/slice';
-import { selectAlbumResults, selectArtistResults, selectSongResults } from './selectors';
+import { selectAlbumList, selectArtistList, selectSongList } from './selectors';
 import { listOptionsChanged } from './slice';
 
 /** Returns the state of a library with the songs A to C and the imported file D. */
@@ -59,7 +59,7 @@ test.each<[Partial<ListOptions>, string]>([
     [{ source: 'library' }, 'ABC'],
     [{ source: 'library', ratingFilter: 'topRated' }, 'BC'],
 ])('with %j the songs are %s', async (options, expectedTitles) => {
-    const { items } = selectSongResults(await createState(options), '');
+    const { items } = await selectSongList(await createState(options));
 
     expect(items.map((track) => track.title).join('')).toBe(expectedTitles);
 });
@@ -72,7 +72,7 @@ test.each<[Partial<ListOptions>, string]>([
     [{ albumSort: 'year' }, 'QPR'],
     [{ source: 'files' }, 'R'],
 ])('with %j the albums are %s', async (options, expectedTitles) => {
-    const { items } = selectAlbumResults(await createState(options), '');
+    const { items } = await selectAlbumList(await createState(options));
 
     expect(items.map((album) => album.title).join('')).toBe(expectedTitles);
 });
@@ -83,7 +83,7 @@ test.each<[Partial<ListOptions>, string]>([
     [{ artistSort: 'songCount' }, 'ZXY'],
     [{ source: 'library' }, 'YZ'],
 ])('with %j the artists are %s', async (options, expectedNames) => {
-    const { items } = selectArtistResults(await createState(options), '');
+    const { items } = await selectArtistList(await createState(options));
 
     expect(items.map((artist) => artist.name).join('')).toBe(expectedNames);
 });

@@ -1,4 +1,4 @@
-import { compareTitles } from '@/domain/browse/titleOrder';
+import { sortByTitle } from '@/domain/browse/titleOrder';
 import { hasSameItems } from '@/domain/collections/arrays';
 import type { Track } from '@/domain/tracks/track';
 import { createSingleEntrySelector } from '../createSingleEntrySelector';
@@ -21,11 +21,11 @@ export function selectIsMusicLoading(state: RootState): boolean {
 }
 
 const selectUnindexedTracksByTitle = createSingleEntrySelector([selectAllTracks], (tracks) =>
-    tracks.slice().sort(compareTitles),
+    sortByTitle(tracks),
 );
 
 /** Always has the current tracks, so that a schedule that fires right after a scan finds them. */
-export function selectTracksByTitle(state: RootState): readonly Track[] {
+export async function loadTracksByTitle(state: RootState): Promise<readonly Track[]> {
     return selectIsBrowseIndexCurrent(state)
         ? selectIndexedSongs(state)
         : selectUnindexedTracksByTitle(state);

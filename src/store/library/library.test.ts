@@ -3,7 +3,7 @@ import type { FakePlatform } from '@dev/fakes/FakeContext';
 import { createTestDevice, SETTLE_MS } from '@dev/testing/createTestDevice';
 import { returnToApp, waitForRescan } from '@dev/testing/libraryEvents';
 import { getStarsByTitle, getTrackByTitle } from '@dev/testing/tracks';
-import { selectPlaylistTracks } from '../playlists/selectors';
+import { selectListedTracks } from '../playlists/selectors';
 import { addPlaylistTracks, createPlaylist } from '../playlists/thunks';
 import { editRatings } from '../ratings/thunks';
 import { selectIsTrackPlayable } from '../tracks/selectors';
@@ -31,7 +31,7 @@ describe.each(['ios', 'android'] as const)('on %s, ratings and playlists survive
 
         async function readUserDataAfterRestart() {
             const store = await app.device.launchApp();
-            const tracks = selectPlaylistTracks(store.getState(), { kind: 'user', id });
+            const tracks = selectListedTracks(store.getState(), { kind: 'user', id });
             return { stars: getStarsByTitle(store, 'Lichen'), titles: tracks?.map((track) => track.title) };
         }
         return { ...app, readUserDataAfterRestart };

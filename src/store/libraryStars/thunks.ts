@@ -7,14 +7,12 @@ import { LIBRARY_ID_PREFIX, type Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
 import { selectLibraryTrack, selectLibraryTracks } from '../library/selectors';
 import { noticeShown } from '../notice/slice';
+import { changeRatingsInChunks } from '../ratings/changeRatingsInChunks';
 import { selectStars } from '../ratings/selectors';
 import { applyInitialRatings, editRatings } from '../ratings/thunks';
 import type { AppThunk } from '../types';
 import { selectLastLibraryStars } from './selectors';
 import { libraryStarsRecorded, type StarsEntry } from './slice';
-
-/** Each chunk rewrites every stored shard, so a first scan uses few of them. */
-const RECORD_CHUNK_SIZE = 20_000;
 
 /** A track whose rating in the library differs from the one that was last recorded. */
 interface LibraryEdit extends RatingEdit {
@@ -34,6 +32,7 @@ function applyLibraryEdits(edits: LibraryEdit[], batchId: string): AppThunk {
         );
         dispatch(applyInitialRatings(editsByKind.get('initial') ?? [], 'library', batchId));
         dispatch(editRatings(editsByKind.get('change') ?? [], 'library', batchId));
+        dispatch(libraryStarsRecorded(edits.map(({ target, values }) => [target.ratingKey, values.stars])));
     };
 }
 
@@ -54,9 +53,8 @@ export function applyLibraryStars(starsByKey: ReadonlyMap<string, number>): AppT
             }
         });
         const batchId = createId();
-        await processInChunks(edits, (chunk) => dispatch(applyLibraryEdits(chunk, batchId)));
-        const entries = edits.map(({ target, values }): StarsEntry => [target.ratingKey, values.stars]);
-        await processInChunks(entries, (chunk) => dispatch(libraryStarsRecorded(chunk)), RECORD_CHUNK_SIZE);
+        const applyChunk = (chunk: LibraryEdit[]) => dispatch(applyLibraryEdits(chunk, batchId));
+        await dispatch(changeRatingsInChunks(edits, (edit) => edit.target.ratingKey, applyChunk));
     };
 }
 

@@ -1,18 +1,18 @@
 import type { Track } from '@/domain/tracks/track';
 import { truncateText } from '@/domain/text/truncateText';
 import { t } from '@/i18n';
-import { selectPlaylistName, selectPlaylistTracks } from '../playlists/selectors';
+import { loadPlaylistTracks, selectPlaylistName } from '../playlists/selectors';
 import { selectAllTracks, selectTrack } from '../tracks/selectors';
 import type { RootState } from '../types';
 import { MAX_LABEL_LENGTH, type ShareScope } from './shareDraft';
 
 /** For the 4–5 star scope it returns every track, which `prepareShare` filters in chunks. */
-export function selectScopeTracks(state: RootState, { trackId, playlist }: ShareScope): Track[] {
+export async function loadScopeTracks(state: RootState, { trackId, playlist }: ShareScope): Promise<Track[]> {
     if (trackId) {
         const track = selectTrack(state, trackId);
         return track ? [track] : [];
     }
-    return playlist ? (selectPlaylistTracks(state, playlist) ?? []) : selectAllTracks(state);
+    return playlist ? ((await loadPlaylistTracks(state, playlist)) ?? []) : selectAllTracks(state);
 }
 
 export function selectScopeName(state: RootState, { trackId, playlist }: ShareScope): string | undefined {

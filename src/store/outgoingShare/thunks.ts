@@ -12,7 +12,7 @@ import { noticeShown } from '../notice/slice';
 import { selectStars, selectVisibleLove } from '../ratings/selectors';
 import type { AppThunk } from '../types';
 import { formatFileName, formatPartialLabel, formatShareMessage } from './formatShare';
-import { selectScopeTracks } from './selectors';
+import { loadScopeTracks } from './selectors';
 import { needsShareFile, type ShareDraft, type ShareScope } from './shareDraft';
 
 /** Bytes reach native code as base64, and encoding megabytes at once would delay a tap. */
@@ -23,7 +23,7 @@ export function prepareShare(scope: ShareScope, label: string): AppThunk<Promise
     return async (_dispatch, getState) => {
         const state = getState();
         const rankedTracks = await rankTracks(
-            selectScopeTracks(state, scope),
+            await loadScopeTracks(state, scope),
             (ratingKey) => ({
                 stars: selectStars(state, ratingKey),
                 love: selectVisibleLove(state, ratingKey),

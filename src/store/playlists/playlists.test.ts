@@ -4,7 +4,7 @@ import type { AppStore } from '../createStore';
 import { importedTrackDeleted, importedTracksStored } from '../importedTracks/slice';
 import { playlistTracksChanged } from '../playlistTracks/slice';
 import { selectAllTracks } from '../tracks/selectors';
-import { selectPlaylistTracks, selectUserTrackIds } from './selectors';
+import { loadPlaylistTracks, selectListedTracks, selectUserTrackIds } from './selectors';
 import { playlistDeleted } from './slice';
 import { addPlaylistTracks, createPlaylist, movePlaylistTrack } from './thunks';
 
@@ -17,7 +17,7 @@ async function launchWithPlaylist() {
 }
 
 function getTitles(store: AppStore, id: string): string[] | undefined {
-    return selectPlaylistTracks(store.getState(), { kind: 'user', id })?.map((track) => track.title);
+    return selectListedTracks(store.getState(), { kind: 'user', id })?.map((track) => track.title);
 }
 
 test('a playlist persists after a restart', async () => {
@@ -77,6 +77,6 @@ test.each(['user', 'smart', 'library', 'shared'] as const)(
     async (kind) => {
         const { store } = await launchWithPlaylist();
 
-        expect(selectPlaylistTracks(store.getState(), { kind, id: 'missing' })).toBeNull();
+        expect(await loadPlaylistTracks(store.getState(), { kind, id: 'missing' })).toBeNull();
     },
 );

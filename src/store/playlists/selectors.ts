@@ -4,8 +4,8 @@ import { compareText, foldText } from '@/domain/text/foldText';
 import type { Track } from '@/domain/tracks/track';
 import { createSingleEntrySelector } from '../createSingleEntrySelector';
 import { selectLibraryPlaylists } from '../library/selectors';
-import { selectSharedListSummaries, selectSharedListTracks } from '../sharedLists/selectors';
-import { selectSmartPlaylistTracks } from '../smartPlaylists/selectors';
+import { loadSharedListTracks, selectSharedListSummaries } from '../sharedLists/selectors';
+import { loadSmartPlaylistTracks } from '../smartPlaylists/selectors';
 import { selectAllTracks, selectTrack } from '../tracks/selectors';
 import type { RootState } from '../types';
 
@@ -70,20 +70,31 @@ export function selectUserPlaylistTracks(state: RootState, playlistId: string): 
     return selectTracksByIds(state, selectUserTrackIds(state, playlistId));
 }
 
-/** Returns the playlist's tracks that this device has, or `null` if the playlist does not exist. */
-export function selectPlaylistTracks(state: RootState, { kind, id }: PlaylistReference): Track[] | null {
-    switch (kind) {
-        case 'user':
-            return state.playlists[id] ? selectUserPlaylistTracks(state, id) : null;
-        case 'library': {
-            const playlist = selectLibraryPlaylists(state).find((candidate) => candidate.id === id);
-            return playlist ? selectTracksByIds(state, playlist.trackIds) : null;
-        }
+/**
+ * Returns the tracks of a user's or library playlist that this device has. Returns `null` if the playlist does
+ * not exist, and for the other kinds, whose tracks take a pass over the library.
+ */
+export function selectListedTracks(state: RootState, { kind, id }: PlaylistReference): Track[] | null {
+    if (kind === 'library') {
+        const playlist = selectLibraryPlaylists(state).find((candidate) => candidate.id === id);
+        return playlist ? selectTracksByIds(state, playlist.trackIds) : null;
+    }
+    return kind === 'user' && state.playlists[id] ? selectUserPlaylistTracks(state, id) : null;
+}
+
+/** Lists the tracks of a playlist of any kind. Resolves with `null` if the playlist does not exist. */
+export async function loadPlaylistTracks(
+    state: RootState,
+    reference: PlaylistReference,
+): Promise<Track[] | null> {
+    switch (reference.kind) {
         case 'smart': {
-            const playlist = state.smartPlaylists[id];
-            return playlist ? selectSmartPlaylistTracks(state, playlist) : null;
+            const playlist = state.smartPlaylists[reference.id];
+            return playlist ? loadSmartPlaylistTracks(state, playlist) : null;
         }
         case 'shared':
-            return selectSharedListTracks(state, id);
+            return loadSharedListTracks(state, reference.id);
+        default:
+            return selectListedTracks(state, reference);
     }
 }

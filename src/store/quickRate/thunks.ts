@@ -1,3 +1,5 @@
+import { filterInChunks } from '@/domain/collections/filterInChunks';
+import { sortDescendingInChunks } from '@/domain/collections/sorting';
 import { createId } from '@/domain/ids/createId';
 import { EMPTY_QUEUE } from '@/domain/queue/queue';
 import type { Track } from '@/domain/tracks/track';
@@ -16,26 +18,28 @@ import type { AppThunk, RootState } from '../types';
 import { quickRateFinished, quickRateStarted, stepCompleted, stepUndone } from './slice';
 
 /** Lists the playable tracks without stars, most played first. Copies that share a rating appear once. */
-function listUnratedTrackIds(state: RootState, tracks: readonly Track[]): string[] {
-    const candidates = new Map<string, { trackId: string; playCount: number; index: number }>();
-    tracks.forEach((track, index) => {
-        if (selectStars(state, track.ratingKey) === 0 && selectIsTrackPlayable(state, track)) {
-            candidates.set(track.ratingKey, {
-                trackId: track.id,
-                playCount: selectPlayStats(state, track).playCount,
-                index,
-            });
+async function listUnratedTrackIds(state: RootState, tracks: readonly Track[]): Promise<string[]> {
+    const listedKeys = new Set<string>();
+    const unratedTracks = await filterInChunks(tracks, (track) => {
+        const { ratingKey } = track;
+        if (
+            listedKeys.has(ratingKey) ||
+            selectStars(state, ratingKey) > 0 ||
+            !selectIsTrackPlayable(state, track)
+        ) {
+            return false;
         }
+        listedKeys.add(ratingKey);
+        return true;
     });
-    return Array.from(candidates.values())
-        .sort((left, right) => right.playCount - left.playCount || left.index - right.index)
-        .map(({ trackId }) => trackId);
+    const getPlayCount = (track: Track) => selectPlayStats(state, track).playCount;
+    return (await sortDescendingInChunks(unratedTracks, getPlayCount)).map((track) => track.id);
 }
 
-/** Plays excerpts of the unrated ones among `tracks`. Returns false, with a notice, if there are none. */
-export function startQuickRate(tracks: readonly Track[]): AppThunk<boolean> {
-    return (dispatch, getState) => {
-        const trackIds = listUnratedTrackIds(getState(), tracks);
+/** Plays excerpts of the unrated ones among `tracks`. Resolves with false, after a notice, if there are none. */
+export function startQuickRate(tracks: readonly Track[]): AppThunk<Promise<boolean>> {
+    return async (dispatch, getState) => {
+        const trackIds = await listUnratedTrackIds(getState(), tracks);
         if (trackIds.length === 0) {
             dispatch(noticeShown(t('quickRate.nothingToRate')));
             return false;

@@ -95,6 +95,9 @@ test('an import of several chunks is one history entry', async () => {
 test('cancelling between chunks reverts the applied ones', async () => {
     const { dispatch, getState, previewFile } = await launchWithLibrary(MANY_SONGS);
     const task = dispatch(applyRatingsImport(await previewFile(MANY_RATINGS), 'keepExisting'));
+    while (listValues(getState().ratings).length === 0) {
+        await jest.advanceTimersToNextTimerAsync();
+    }
     dispatch(ratingsImportDismissed());
     await settleTask(task);
     expect(new Set(listValues(getState().ratings).map(({ stars }) => stars))).toEqual(new Set([0]));

@@ -1,5 +1,5 @@
-import { processInChunks } from '@/domain/async/processInChunks';
 import { createId } from '@/domain/ids/createId';
+import type { RatingEdit } from '@/domain/ratings/rating';
 import { planImport, type ImportPlan } from '@/domain/ratingsFile/planImport';
 import { assertRatingsFileSize, hasRatingValue, RatingsFileError } from '@/domain/ratingsFile/ratingsFile';
 import { readRatingsFile } from '@/domain/ratingsFile/readRatingsFile';
@@ -8,6 +8,7 @@ import type { ExternalFile } from '@/services/fileSystem/FileSystem';
 import { readExternalFile } from '@/services/fileSystem/temporaryFiles';
 import { revertHistoryEntry } from '../history/thunks';
 import { noticeShown } from '../notice/slice';
+import { changeRatingsInChunks } from '../ratings/changeRatingsInChunks';
 import { selectShownRating } from '../ratings/selectors';
 import { applyInitialRatings, editRatings } from '../ratings/thunks';
 import { selectAllTracks } from '../tracks/selectors';
@@ -93,14 +94,15 @@ export function applyRatingsImport(
 
         dispatch(ratingsImportChanged({ status: 'applying', taskId: batchId, fraction: 0 }));
         for (const { edits, applyEdits } of steps) {
-            await processInChunks(edits, (chunk) => {
+            const applyChunk = (chunk: RatingEdit[]) => {
                 if (selectIsTaskActive(getState(), batchId)) {
                     changedCount += dispatch(applyEdits(chunk, 'import', batchId)).length;
                     appliedCount += chunk.length;
                     const fraction = appliedCount / editCount;
                     dispatch(ratingsImportChanged({ status: 'applying', taskId: batchId, fraction }));
                 }
-            });
+            };
+            await dispatch(changeRatingsInChunks(edits, (edit) => edit.target.ratingKey, applyChunk));
         }
         if (!selectIsTaskActive(getState(), batchId)) {
             await dispatch(revertHistoryEntry(batchId));

@@ -9,7 +9,7 @@ import type { RootState, StartListening } from '../types';
 import { waitForState } from '../waitForState';
 import { notificationPressed, occurrenceRequested } from './actions';
 import { scheduleUpdated, selectSchedule } from './slice';
-import { selectTargetTracks } from './targetSelectors';
+import { loadTargetTracks } from './targetSelectors';
 
 /** A smart playlist needs the ratings that are linked from other devices too. */
 function selectCanResolveTargets(state: RootState): boolean {
@@ -32,11 +32,14 @@ export function addOccurrenceListeners(startListening: StartListening): void {
         effect: async ({ payload: { scheduleId: id, fireAt } }, listener) => {
             const { condition, dispatch, getState } = listener;
             await waitForState(listener, selectCanResolveTargets);
+            const target = selectSchedule(getState(), id);
+            const tracks = target ? await loadTargetTracks(getState(), target) : [];
+            // Another request for this occurrence may have played it while the tracks were loading.
             const schedule = selectSchedule(getState(), id);
             if (!schedule || fireAt <= schedule.lastPlayedFireAt) {
                 return;
             }
-            const tracks = selectTargetTracks(getState(), schedule);
+
             if (tracks.length === 0) {
                 dispatch(noticeShown(t('schedules.notice.nothingToPlay', { name: schedule.targetName })));
                 return;

@@ -8,7 +8,7 @@ import {
 import type { Track } from '@/domain/tracks/track';
 import { selectAreFilesReconciled } from '../fileImport/slice';
 import { selectIsLibrarySettled, selectLibraryStatus, selectLibraryTracks } from '../library/selectors';
-import { selectPlaylistSummaries, selectPlaylistTracks } from '../playlists/selectors';
+import { loadPlaylistTracks, selectPlaylistSummaries } from '../playlists/selectors';
 import { selectTrack } from '../tracks/selectors';
 import type { RootState } from '../types';
 
@@ -27,13 +27,13 @@ export function selectTargetName(state: RootState, target: ScheduleTarget): stri
         : selectTargetPlaylist(state, target)?.name;
 }
 
-export function selectTargetTracks(state: RootState, target: ScheduleTarget): Track[] {
+export async function loadTargetTracks(state: RootState, target: ScheduleTarget): Promise<Track[]> {
     if (target.targetType === 'track') {
         const track = selectTrack(state, target.targetId);
         return track ? [track] : [];
     }
     const playlist = selectTargetPlaylist(state, target);
-    return (playlist && selectPlaylistTracks(state, playlist)) ?? [];
+    return (playlist && (await loadPlaylistTracks(state, playlist))) ?? [];
 }
 
 export function selectTargetStatus(state: RootState, target: ScheduleTarget): TargetStatus {

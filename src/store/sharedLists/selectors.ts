@@ -1,5 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { PlaylistSummary } from '@/domain/playlists/playlistReference';
+import { listMatchedTracks, matchItems } from '@/domain/sharing/compareShare';
 import type { SharedItem, SharedList } from '@/domain/sharing/share';
 import { createTrackMatcher } from '@/domain/tracks/createTrackMatcher';
 import type { Track } from '@/domain/tracks/track';
@@ -40,11 +40,11 @@ export const selectTrackMatcher = createSingleEntrySelector([selectAllTracks], (
     createTrackMatcher(tracks),
 );
 
-const selectMatchedTracks = createSelector([selectSharedListItems, selectTrackMatcher], (items, matchTrack) =>
-    items.flatMap((item) => matchTrack(item) ?? []),
-);
-
-/** Returns the items that this device has, or `null` if the list does not exist. */
-export function selectSharedListTracks(state: RootState, sharedListId: string): Track[] | null {
-    return selectSharedListHeader(state, sharedListId) ? selectMatchedTracks(state, sharedListId) : null;
+/** Lists the items that this device has. Resolves with `null` if the list does not exist. */
+export async function loadSharedListTracks(state: RootState, sharedListId: string): Promise<Track[] | null> {
+    if (!selectSharedListHeader(state, sharedListId)) {
+        return null;
+    }
+    const items = selectSharedListItems(state, sharedListId);
+    return listMatchedTracks(await matchItems(items, await selectTrackMatcher(state)));
 }

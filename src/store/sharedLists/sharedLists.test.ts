@@ -1,7 +1,7 @@
 import { SETTLE_MS } from '@dev/testing/createTestDevice';
 import { createSharedItem, generateSharedItems } from '@dev/testing/shares';
 import { launchWithSongs } from '@dev/testing/tracks';
-import { selectSharedLists, selectSharedListTracks } from './selectors';
+import { selectSharedLists, loadSharedListTracks } from './selectors';
 import { sharedListDeleted } from './slice';
 import { saveSharedList } from './thunks';
 
@@ -60,7 +60,7 @@ test("a list's tracks are the items that the device has, whatever their case and
     const items = ['LÍCHEN', 'Missing', 'canopy'].map((title) => createSharedItem({ title }));
     const { store } = await launchWithList({ ...LONG_LIST, items });
 
-    const tracks = selectSharedListTracks(store.getState(), LONG_LIST.id);
+    const tracks = await loadSharedListTracks(store.getState(), LONG_LIST.id);
 
     expect(tracks?.map(({ title }) => title)).toEqual(['Lichen', 'Canopy']);
 });

@@ -20,15 +20,13 @@ import { ratingDeleted, ratingsChanged } from '../ratings/slice';
 import { rootReducer } from '../rootReducer';
 import { selectAllTracks } from '../tracks/selectors';
 import type { RootState } from '../types';
-import { selectSmartPlaylistTracks } from './selectors';
+import { loadSmartPlaylistTracks } from './selectors';
 
 /** The rating key of each track is its title, so the two tracks titled A share a rating. */
-const TRACKS = 'AABCDEFG'
-    .split('')
-    .map((title, index) => ({
-        ...createTestTrack({ id: `file:${index}`, title, addedAt: index % 3 }),
-        ratingKey: title,
-    }));
+const TRACKS = 'AABCDEFG'.split('').map((title, index) => ({
+    ...createTestTrack({ id: `file:${index}`, title, addedAt: index % 3 }),
+    ratingKey: title,
+}));
 const LINKED_KEY = 'key of B on another device';
 
 async function createIndexedState(): Promise<RootState> {
@@ -50,11 +48,12 @@ function createRatingAction(ratingKey: string, values: Partial<RatingValues>, up
         changes: [{ rating, previous: UNRATED, current: rating }],
         origin: 'phone',
         batchId: '',
+        appliedAt: updatedAt,
     });
 }
 
-function selectTitles(state: RootState, criteria: Criteria): string[] {
-    return selectSmartPlaylistTracks(state, criteria).map((track) => track.title);
+async function loadTitles(state: RootState, criteria: Criteria): Promise<string[]> {
+    return (await loadSmartPlaylistTracks(state, criteria)).map((track) => track.title);
 }
 
 const ratingKeyArbitrary = fc.constantFrom(LINKED_KEY, ...TRACKS.map((track) => track.ratingKey));
@@ -103,14 +102,14 @@ test('a playlist updated after each rating equals a full evaluation', async () =
         minLength: 10,
     });
 
-    fc.assert(
-        fc.property(criteriaArbitrary, stepsArbitrary, (criteria, steps) => {
+    await fc.assert(
+        fc.asyncProperty(criteriaArbitrary, stepsArbitrary, async (criteria, steps) => {
             let state = initialState;
             for (const actions of steps) {
                 state = applyActions(state, actions);
                 // A copy of the criteria has no earlier evaluation to update.
-                const expectedTracks = selectSmartPlaylistTracks(state, { ...criteria });
-                expect(selectSmartPlaylistTracks(state, criteria)).toEqual(expectedTracks);
+                const expectedTracks = await loadSmartPlaylistTracks(state, { ...criteria });
+                expect(await loadSmartPlaylistTracks(state, criteria)).toEqual(expectedTracks);
             }
         }),
         PROPERTY_OPTIONS,
@@ -120,23 +119,23 @@ test('a playlist updated after each rating equals a full evaluation', async () =
 test('a rating that does not affect a playlist keeps its array', async () => {
     const playlist = createSmartPlaylist('Top Rated', TEMPLATES.topRated);
     const state = rootReducer(await createIndexedState(), createRatingAction('C', { stars: 5 }));
-    const tracks = selectSmartPlaylistTracks(state, playlist);
+    const tracks = await loadSmartPlaylistTracks(state, playlist);
 
     const ratedState = rootReducer(state, createRatingAction('D', { stars: 2 }));
 
-    expect(selectSmartPlaylistTracks(ratedState, playlist)).toBe(tracks);
+    expect(await loadSmartPlaylistTracks(ratedState, playlist)).toBe(tracks);
 });
 
 test('the limit applies after sorting', async () => {
     const state = rootReducer(await createIndexedState(), createRatingAction('G', { stars: 5 }));
 
-    expect(selectTitles(state, createSmartPlaylist('Best', { sort: 'rating', limit: 1 }))).toEqual(['G']);
+    expect(await loadTitles(state, createSmartPlaylist('Best', { sort: 'rating', limit: 1 }))).toEqual(['G']);
 });
 
 test('a linked rating counts', async () => {
     const state = rootReducer(await createIndexedState(), createRatingAction(LINKED_KEY, { stars: 5 }));
 
-    expect(selectTitles(state, createSmartPlaylist('Top Rated', TEMPLATES.topRated))).toEqual(['B']);
+    expect(await loadTitles(state, createSmartPlaylist('Top Rated', TEMPLATES.topRated))).toEqual(['B']);
 });
 
 test('a rule evaluates a dislike while sync is off', async () => {
@@ -145,7 +144,7 @@ test('a rule evaluates a dislike while sync is off', async () => {
         rules: [{ field: 'love', op: 'eq', value: 'dislike' }],
     });
 
-    expect(selectTitles(state, playlist)).toEqual(['C']);
+    expect(await loadTitles(state, playlist)).toEqual(['C']);
 });
 
 test('a new track matches before the index has been rebuilt', async () => {
@@ -154,7 +153,7 @@ test('a new track matches before the index has been rebuilt', async () => {
         importedTracksStored([createTestTrack({ title: 'New' })]),
     );
 
-    expect(selectTitles(state, createSmartPlaylist('Everything', {}))).toContain('New');
+    expect(await loadTitles(state, createSmartPlaylist('Everything', {}))).toContain('New');
 });
 
 test('a track leaves a date rule as time passes', async () => {
@@ -163,9 +162,9 @@ test('a track leaves a date rule as time passes', async () => {
     const playlist = createSmartPlaylist('Today', {
         rules: [{ field: 'lastPlayedAt', op: 'withinDays', value: 1 }],
     });
-    expect(selectTitles(state, playlist)).toEqual(['C']);
+    expect(await loadTitles(state, playlist)).toEqual(['C']);
 
     jest.useFakeTimers({ now: Date.now() + 25 * 3_600_000 });
 
-    expect(selectTitles(state, playlist)).toEqual([]);
+    expect(await loadTitles(state, playlist)).toEqual([]);
 });

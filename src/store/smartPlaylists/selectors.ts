@@ -5,13 +5,13 @@ import type { Criteria } from '@/domain/smartPlaylists/smartPlaylist';
 import type { Track } from '@/domain/tracks/track';
 import {
     createTrackLookup,
-    selectBulkTrackLookup,
     selectLookupState,
+    selectTrackLookup,
     type LookupState,
 } from '../browse/trackLookups';
-import { selectIsBrowseIndexCurrent, selectTracksByTitle } from '../browseIndex/selectors';
+import { loadTracksByTitle, selectIsBrowseIndexCurrent } from '../browseIndex/selectors';
 import { createSingleEntrySelector } from '../createSingleEntrySelector';
-import { selectTrack } from '../tracks/selectors';
+import { selectAllTracks, selectTrack } from '../tracks/selectors';
 import type { RootState } from '../types';
 
 /** The result of some criteria, with the inputs that it was computed from. */
@@ -30,7 +30,7 @@ const MAX_INCREMENTAL_CHANGES = 30;
 
 /** The last evaluation of each criteria object. It starts empty whenever the device's tracks change. */
 const selectEvaluationCache = createSingleEntrySelector(
-    [selectTracksByTitle],
+    [selectAllTracks],
     () => new WeakMap<Criteria, Evaluation>(),
 );
 
@@ -52,20 +52,24 @@ function listChangedTracks(previous: LookupState, state: RootState): Track[] | n
     if (ratingKeys.length + playedTrackIds.length > MAX_INCREMENTAL_CHANGES) {
         return null;
     }
-    const ratedTracks = ratingKeys
-        .flatMap((key) => [key, selectLinkTargets(state).get(key) ?? key])
-        .flatMap((key) => state.browseIndex.tracksByRatingKey.get(key) ?? []);
+    const { tracksByRatingKey } = state.browseIndex;
+    const ratedTracks = ratingKeys.flatMap(
+        (key) =>
+            tracksByRatingKey.get(key) ??
+            tracksByRatingKey.get(selectLinkTargets(state).get(key) ?? key) ??
+            [],
+    );
     const playedTracks = playedTrackIds.flatMap((trackId) => selectTrack(state, trackId) ?? []);
     return Array.from(new Set([...ratedTracks, ...playedTracks]));
 }
 
-function evaluateFully(state: RootState, criteria: Criteria): Evaluation {
+async function evaluateFully(state: RootState, criteria: Criteria): Promise<Evaluation> {
     const nowMs = Date.now();
-    const compiled = compileCriteria(criteria, selectBulkTrackLookup(state), nowMs);
+    const compiled = compileCriteria(criteria, selectTrackLookup(state), nowMs);
     return {
         lookupState: selectLookupState(state),
         nowMs,
-        matches: findMatches(selectTracksByTitle(state), compiled),
+        matches: await findMatches(await loadTracksByTitle(state), compiled),
     };
 }
 
@@ -96,12 +100,12 @@ const applyLimit = weakMapMemoize((matches: Track[], limit: number | null) =>
     limit === null ? matches : matches.slice(0, limit),
 );
 
-/** Returns the tracks of a smart playlist. Pass the same `criteria` object to get incremental updates. */
-export function selectSmartPlaylistTracks(state: RootState, criteria: Criteria): Track[] {
+/** Lists the tracks of a smart playlist. Pass the same `criteria` object to get incremental updates. */
+export async function loadSmartPlaylistTracks(state: RootState, criteria: Criteria): Promise<Track[]> {
     const cache = selectEvaluationCache(state);
     const previous = cache.get(criteria);
     const evaluation =
-        (previous && updateEvaluation(previous, state, criteria)) ?? evaluateFully(state, criteria);
+        (previous && updateEvaluation(previous, state, criteria)) ?? (await evaluateFully(state, criteria));
     cache.set(criteria, evaluation);
     return applyLimit(evaluation.matches, criteria.limit);
 }

@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { Screen } from '@/components/screen/Screen';
 import { ALBUM_SORTS } from '@/domain/browse/listOptions';
 import { t } from '@/i18n';
-import { selectAlbumResults } from '@/store/browse/selectors';
+import { selectAlbumList } from '@/store/browse/selectors';
 import { listOptionsChanged } from '@/store/browse/slice';
 import { useAppDispatch } from '@/store/hooks';
 import { PAGE_MARGIN } from '@/theme';
@@ -22,7 +22,7 @@ const Cell = styled.View<{ $isFirstColumn: boolean }>`
 
 export function AlbumsTab() {
     const dispatch = useAppDispatch();
-    const results = useTabResults(selectAlbumResults);
+    const results = useTabResults(selectAlbumList);
     const sort = results.options.albumSort;
     const listWidth = useSafeAreaFrame().width - getIndexGutter(results.items.length, sort === 'title');
     const cardWidth = (listWidth - 2 * PAGE_MARGIN - COLUMN_GAP) / COLUMN_COUNT;

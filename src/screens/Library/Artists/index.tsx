@@ -7,7 +7,7 @@ import { ARTIST_SORTS } from '@/domain/browse/listOptions';
 import { findCoverTrack } from '@/domain/browse/trackGroup';
 import { t } from '@/i18n';
 import { joinDetails } from '@/i18n/format';
-import { selectArtistResults } from '@/store/browse/selectors';
+import { selectArtistList } from '@/store/browse/selectors';
 import { listOptionsChanged } from '@/store/browse/slice';
 import { useAppDispatch } from '@/store/hooks';
 import { AverageStars, describeAverage } from '../components/AverageStars';
@@ -43,7 +43,7 @@ const ArtistRow = memo(function ArtistRow({ artist }: { artist: Artist }) {
 
 export function ArtistsTab() {
     const dispatch = useAppDispatch();
-    const results = useTabResults(selectArtistResults);
+    const results = useTabResults(selectArtistList);
     const sort = results.options.artistSort;
 
     return (

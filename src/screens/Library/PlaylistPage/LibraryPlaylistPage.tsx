@@ -2,7 +2,7 @@ import ListMusic from 'lucide-react-native/icons/list-music';
 import { EmptyState } from '@/components/status/EmptyState';
 import { t } from '@/i18n';
 import { useAppSelector } from '@/store/hooks';
-import { selectPlaylistName, selectPlaylistTracks } from '@/store/playlists/selectors';
+import { selectPlaylistName, selectListedTracks } from '@/store/playlists/selectors';
 import { CollectionPage } from '../collection/CollectionPage';
 import { MissingPage } from '../collection/MissingPage';
 import { EmptyPlaylistPage } from './EmptyPlaylistPage';
@@ -12,7 +12,7 @@ import { useShareAction } from './playlistActions';
 export function LibraryPlaylistPage({ id }: { id: string }) {
     const reference = { kind: 'library', id } as const;
     const name = useAppSelector((state) => selectPlaylistName(state, reference));
-    const tracks = useAppSelector((state) => selectPlaylistTracks(state, reference));
+    const tracks = useAppSelector((state) => selectListedTracks(state, reference));
     const shareAction = useShareAction(reference);
 
     if (name === undefined || !tracks) {

@@ -12,6 +12,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { smartPlaylistDeleted, smartPlaylistStored } from '@/store/smartPlaylists/slice';
 import { CollectionPage } from '../collection/CollectionPage';
 import { MissingPage } from '../collection/MissingPage';
+import { SortingState } from '../components/SortingState';
 import { UpdateListButton } from '../components/UpdateListButton';
 import { useSmartPlaylistRows } from '../hooks/useSmartPlaylistRows';
 import { EmptyPlaylistPage } from './EmptyPlaylistPage';
@@ -21,7 +22,7 @@ function SmartPlaylistDetails({ playlist }: { playlist: SmartPlaylist }) {
     const { id, name } = playlist;
     const dispatch = useAppDispatch();
     const navigation = useRootNavigation();
-    const { tracks, rows, areRowsOutdated, updateRows } = useSmartPlaylistRows(playlist);
+    const { tracks, rows, isSorting, areRowsOutdated, updateRows } = useSmartPlaylistRows(playlist);
     const shareAction = useShareAction({ kind: 'smart', id });
     const deleteAction = useDeleteAction(name, smartPlaylistDeleted(id));
     const editAction = {
@@ -38,13 +39,17 @@ function SmartPlaylistDetails({ playlist }: { playlist: SmartPlaylist }) {
     if (rows.length === 0) {
         return (
             <EmptyPlaylistPage name={name} actions={[editAction, deleteAction]}>
-                <EmptyState
-                    icon={Sparkles}
-                    title={t('playlists.smart.noMatches')}
-                    message={t('playlists.smart.noMatchesMessage')}
-                >
-                    <Button {...editAction} />
-                </EmptyState>
+                {isSorting ? (
+                    <SortingState />
+                ) : (
+                    <EmptyState
+                        icon={Sparkles}
+                        title={t('playlists.smart.noMatches')}
+                        message={t('playlists.smart.noMatchesMessage')}
+                    >
+                        <Button {...editAction} />
+                    </EmptyState>
+                )}
             </EmptyPlaylistPage>
         );
     }

@@ -5,13 +5,11 @@ import type { ReactNode } from 'react';
 import { Artwork } from '@/components/artwork/Artwork';
 import { findCoverTrack } from '@/domain/browse/trackGroup';
 import type { PlaylistSummary } from '@/domain/playlists/playlistReference';
-import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
 import { describeRules } from '@/i18n/describeRules';
 import { useAppSelector } from '@/store/hooks';
-import { selectPlaylistTracks } from '@/store/playlists/selectors';
+import { selectListedTracks } from '@/store/playlists/selectors';
 import { selectSharedListItems } from '@/store/sharedLists/selectors';
-import type { RootState } from '@/store/types';
 import { IconTile, LinkRow } from '../components/LinkRow';
 
 interface PlaylistRowProps {
@@ -21,13 +19,6 @@ interface PlaylistRowProps {
 }
 
 const KIND_ICONS = { smart: Sparkles, user: ListMusic, library: ListMusic, shared: Users };
-
-/** Returns `null` for a smart playlist or a shared list, whose tracks take a pass over the library. */
-function selectListedTracks(state: RootState, playlist: PlaylistSummary): Track[] | null {
-    return playlist.kind === 'user' || playlist.kind === 'library'
-        ? selectPlaylistTracks(state, playlist)
-        : null;
-}
 
 export function PlaylistRow({ playlist, ...rowProps }: PlaylistRowProps) {
     const { kind, id, name } = playlist;

@@ -9,7 +9,7 @@ import { SONG_SORTS } from '@/domain/browse/listOptions';
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
 import { useStartQuickRate } from '@/screens/QuickRate/useStartQuickRate';
-import { selectSongResults } from '@/store/browse/selectors';
+import { selectSongList } from '@/store/browse/selectors';
 import { listOptionsChanged } from '@/store/browse/slice';
 import { selectIndexedSongs } from '@/store/browseIndex/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -42,7 +42,7 @@ function SongButtons({ songs }: { songs: readonly Track[] }) {
 export function SongsTab() {
     const dispatch = useAppDispatch();
     const selection = useTrackSelection();
-    const results = useTabResults(selectSongResults);
+    const results = useTabResults(selectSongList);
     const songCount = useAppSelector(selectIndexedSongs).length;
     const { items: songs, options, appliedQuery } = results;
     const title = t('browse.tabs.Songs');

@@ -12,6 +12,7 @@ import type { TabResults } from '../hooks/useTabResults';
 import { FilterChips } from './FilterChips';
 import { NoMusic } from './NoMusic';
 import { CorrectionNote, NoSearchResults } from './SearchFeedback';
+import { SortingState } from './SortingState';
 
 interface TabContentProps {
     results: TabResults<unknown>;
@@ -45,9 +46,15 @@ export function TabContent({
     hasRatingFilter = false,
     children,
 }: PropsWithChildren<TabContentProps>) {
-    const { items, correctedQuery, options, query, appliedQuery, setQuery } = results;
+    const { items, correctedQuery, options, isSorting, query, appliedQuery, setQuery } = results;
     const hasSongs = useAppSelector(selectIndexedSongs).length > 0;
     const isFiltered = options.source !== 'both' || (hasRatingFilter && options.ratingFilter !== 'all');
+
+    const emptyContent = isSorting ? (
+        <SortingState />
+    ) : (
+        <NoMatches query={appliedQuery} isFiltered={isFiltered} />
+    );
 
     if (!hasSongs) {
         return <NoMusic />;
@@ -58,7 +65,7 @@ export function TabContent({
             <FilterChips key={options.source} hasRatingFilter={hasRatingFilter} />
             <LibraryAccessBanner />
             <CorrectionNote correctedQuery={correctedQuery} />
-            {items.length > 0 ? children : <NoMatches query={appliedQuery} isFiltered={isFiltered} />}
+            {items.length > 0 ? children : emptyContent}
         </>
     );
 }

@@ -6,7 +6,8 @@ import type { Track } from '@/domain/tracks/track';
 import { selectLookupState } from '@/store/browse/trackLookups';
 import { selectBrowseIndex } from '@/store/browseIndex/selectors';
 import { useAppSelector } from '@/store/hooks';
-import { selectSmartPlaylistTracks } from '@/store/smartPlaylists/selectors';
+import { loadSmartPlaylistTracks } from '@/store/smartPlaylists/selectors';
+import { useAsyncSnapshot } from './useAsyncSnapshot';
 import { useSnapshot } from './useSnapshot';
 
 interface SmartPlaylistRows {
@@ -14,24 +15,29 @@ interface SmartPlaylistRows {
     tracks: readonly Track[];
     /** The tracks to list. A rating can append a row, but never moves or removes one. */
     rows: readonly Track[];
+    /** True until the playlist has been evaluated on the current tracks. */
+    isSorting: boolean;
     areRowsOutdated: boolean;
     /** Makes `rows` equal to `tracks`. */
     updateRows: () => void;
 }
 
+const NO_TRACKS: readonly Track[] = [];
+
 export function useSmartPlaylistRows(criteria: Criteria): SmartPlaylistRows {
     const index = useAppSelector(selectBrowseIndex);
     // Deferred, so that the tapped star fills before the playlist is updated.
     const lookupState = useDeferredValue(useAppSelector(selectLookupState));
-    const [tracks] = useSnapshot(
-        (state) => selectSmartPlaylistTracks(state, criteria),
+    const evaluation = useAsyncSnapshot(
+        async (state) => ({ criteria, index, tracks: await loadSmartPlaylistTracks(state, criteria) }),
         [criteria, index, lookupState],
     );
+    const tracks = evaluation?.tracks ?? NO_TRACKS;
     const [accumulateRows, updateRows] = useSnapshot(
         () => createRowAccumulator(tracks),
-        [criteria, index.songs.items.length],
+        [evaluation?.criteria, evaluation?.index.songs.items.length],
     );
     const rows = useMemo(() => accumulateRows(tracks), [accumulateRows, tracks]);
     const areRowsOutdated = useMemo(() => rows !== tracks && !hasSameItems(rows, tracks), [rows, tracks]);
-    return { tracks, rows, areRowsOutdated, updateRows };
+    return { tracks, rows, isSorting: evaluation?.index !== index, areRowsOutdated, updateRows };
 }

@@ -22,9 +22,12 @@ export function MatchPreview({ draft, name }: { draft: CriteriaDraft; name: stri
     const dispatch = useAppDispatch();
     const deferredDraft = useDeferredValue(draft);
     const criteria = useMemo(() => getPreviewCriteria(deferredDraft), [deferredDraft]);
-    const { tracks, rows } = useSmartPlaylistRows(criteria);
+    const { tracks, rows, isSorting } = useSmartPlaylistRows(criteria);
     const sourceName = name.trim() || t('playlists.editor.title');
 
+    if (isSorting && rows.length === 0) {
+        return null;
+    }
     return (
         <Column $gap={6}>
             <Heading role="heading" aria-live="polite">

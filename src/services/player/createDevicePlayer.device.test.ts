@@ -1,4 +1,4 @@
-import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import type { Player, PlayerEvent, PlayerItem } from './Player';
 
 const ITEM: PlayerItem = {
@@ -34,11 +34,15 @@ const nativePlayer = {
 let player: Player;
 let events: PlayerEvent[];
 
+async function createPlayer(): Promise<Player> {
+    return (await import('./createDevicePlayer')).createDevicePlayer();
+}
+
 beforeEach(async () => {
     jest.clearAllMocks();
     DeviceEventEmitter.removeAllListeners();
     NativeModules.TrackPlayerModule = nativePlayer;
-    player = (await import('./createDevicePlayer')).createDevicePlayer();
+    player = await createPlayer();
     events = [];
     player.subscribe((event) => events.push(event));
     await player.startItem(ITEM, 0);
@@ -123,6 +127,20 @@ if (Platform.OS === 'ios') {
         DeviceEventEmitter.emit('remote-set-rating', payload);
 
         expect(events).toEqual([{ type: 'remoteStars', stars }]);
+    });
+
+    test('a first track that is ready in the background starts on return to the app', async () => {
+        const setupStates: string[] = [];
+        nativePlayer.setupPlayer.mockImplementationOnce(() => setupStates.push(AppState.currentState));
+        AppState.currentState = 'background';
+        const start = (await createPlayer()).startItem(ITEM, 0);
+        await new Promise(setImmediate);
+
+        AppState.currentState = 'active';
+        jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+        await start;
+
+        expect(setupStates).toEqual(['active']);
     });
 
     test('a repeated error of the replaced track is not reported', async () => {

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import TrackPlayer, {
     AppKilledPlaybackBehavior,
     Capability,
@@ -38,7 +38,20 @@ function createOptions({ love, canDislike }: FeedbackControls): UpdateOptions {
     };
 }
 
+function waitForAppStateChange(): Promise<void> {
+    return new Promise((resolve) => {
+        const subscription = AppState.addEventListener('change', () => {
+            subscription.remove();
+            resolve();
+        });
+    });
+}
+
 export async function setUpTrackPlayer(): Promise<void> {
+    // Android refuses setup in the background, and the store would skip every track as unplayable.
+    while (Platform.OS === 'android' && AppState.currentState === 'background') {
+        await waitForAppStateChange();
+    }
     await TrackPlayer.setupPlayer({ autoHandleInterruptions: true, iosCategory: IOSCategory.Playback });
     await TrackPlayer.updateOptions(createOptions({ love: 'none', canDislike: false }));
 }

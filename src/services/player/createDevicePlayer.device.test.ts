@@ -57,6 +57,18 @@ function listRatingCapabilities(): string[] {
     return getOptions().capabilities.filter(Boolean);
 }
 
+test('a track plays after a setup that failed halfway', async () => {
+    const newPlayer = await createPlayer();
+    nativePlayer.updateOptions.mockRejectedValueOnce(new Error('The service is not bound'));
+    await expect(newPlayer.startItem(ITEM, 0)).rejects.toThrow('not bound');
+    nativePlayer.setupPlayer.mockRejectedValueOnce({ code: 'player_already_initialized' });
+    nativePlayer.play.mockClear();
+
+    await newPlayer.startItem(ITEM, 0);
+
+    expect(nativePlayer.play).toHaveBeenCalledTimes(1);
+});
+
 test('the position 0 of a loading track is not reported', () => {
     DeviceEventEmitter.emit('playback-progress-updated', { position: 0 });
     DeviceEventEmitter.emit('playback-progress-updated', { position: 90 });

@@ -1,16 +1,11 @@
 import { Platform } from 'react-native';
-import TrackPlayer, { Event, type Track } from 'react-native-track-player';
+import TrackPlayer from 'react-native-track-player';
 import { createEmitter } from '@/domain/async/createEmitter';
 import { createTaskQueue } from '@/domain/async/createTaskQueue';
+import { forwardPlaybackEvents, type CommandState, type NativeTrack } from './forwardPlaybackEvents';
 import { forwardRemoteControls } from './forwardRemoteControls';
-import type { Player, PlayerEvent, PlayerItem, QueueEntry } from './Player';
+import type { Player, PlayerEvent, PlayerItem } from './Player';
 import { setUpTrackPlayer, updateFeedbackControls } from './setUpTrackPlayer';
-
-/** track-player returns a track's custom fields in its events. */
-interface NativeTrack extends Track, QueueEntry {
-    /** Grows with each added track, which tells an automatic advance from the echo of a command. */
-    sequenceNumber: number;
-}
 
 async function removeInactiveTracks(): Promise<void> {
     await TrackPlayer.removeUpcomingTracks();
@@ -24,11 +19,9 @@ async function removeInactiveTracks(): Promise<void> {
 export function createDevicePlayer(): Player {
     const { emit, subscribe } = createEmitter<PlayerEvent>();
     const enqueueTask = createTaskQueue();
+    const state: CommandState = { activeSequenceNumber: 0, isPaused: false, ignoresErrors: false };
     let isSetUp = false;
     let lastSequenceNumber = 0;
-    let activeSequenceNumber = 0;
-    let isPausedByCommand = false;
-    let ignoresErrors = false;
 
     function createNativeTrack(item: PlayerItem): NativeTrack {
         if (item.url === null) {
@@ -51,17 +44,17 @@ export function createDevicePlayer(): Player {
     async function appendAndSkip(track: NativeTrack, positionMs: number): Promise<void> {
         const trackCount = (await TrackPlayer.getQueue()).length;
         // Android's `add` retries a failed current track, whose second error would be blamed on `track`.
-        ignoresErrors = Platform.OS === 'android' && trackCount > 0;
+        state.ignoresErrors = Platform.OS === 'android' && trackCount > 0;
         try {
             await TrackPlayer.add([track]);
             await TrackPlayer.skip(trackCount, positionMs / 1000);
         } finally {
-            ignoresErrors = false;
+            state.ignoresErrors = false;
         }
     }
 
     function setPlaying(isPlaying: boolean): Promise<void> {
-        isPausedByCommand = !isPlaying;
+        state.isPaused = !isPlaying;
         return isPlaying ? TrackPlayer.play() : TrackPlayer.pause();
     }
 
@@ -72,7 +65,7 @@ export function createDevicePlayer(): Player {
             isSetUp = true;
         }
         const track = createNativeTrack(item);
-        activeSequenceNumber = track.sequenceNumber;
+        state.activeSequenceNumber = track.sequenceNumber;
         await appendAndSkip(track, positionMs);
         await setPlaying(true);
         await removeInactiveTracks();
@@ -90,33 +83,7 @@ export function createDevicePlayer(): Player {
         return enqueueTask(async () => (isSetUp ? command() : undefined));
     }
 
-    TrackPlayer.addEventListener(Event.PlaybackActiveTrackChanged, (event) => {
-        const track = event.track as NativeTrack | undefined;
-        if (track && track.sequenceNumber > activeSequenceNumber) {
-            activeSequenceNumber = track.sequenceNumber;
-            emit({ type: 'advanced', entry: { trackId: track.trackId, queueIndex: track.queueIndex } });
-        }
-    });
-    TrackPlayer.addEventListener(Event.PlaybackQueueEnded, () => emit({ type: 'ended' }));
-    TrackPlayer.addEventListener(Event.PlaybackError, ({ message }) => {
-        if (!ignoresErrors) {
-            emit({ type: 'failed', message });
-        }
-    });
-    TrackPlayer.addEventListener(Event.PlaybackProgressUpdated, ({ position }) => {
-        // iOS reports 0 while a track loads, before the seek that it has deferred.
-        if (position > 0) {
-            emit({ type: 'progress', positionMs: Math.round(position * 1000) });
-        }
-    });
-    TrackPlayer.addEventListener(Event.PlaybackPlayWhenReadyChanged, ({ playWhenReady }) => {
-        // iOS resumes at the end of an interruption, even if the user had paused before it.
-        if (playWhenReady && isPausedByCommand) {
-            TrackPlayer.pause();
-        } else {
-            emit({ type: 'playingChanged', isPlaying: playWhenReady });
-        }
-    });
+    forwardPlaybackEvents(state, emit);
     forwardRemoteControls(emit);
 
     return {

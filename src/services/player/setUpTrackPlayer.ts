@@ -10,6 +10,7 @@ import { t } from '@/i18n';
 import type { FeedbackControls } from './Player';
 
 const PROGRESS_INTERVAL_SECONDS = 0.25;
+const SETUP_OPTIONS = { autoHandleInterruptions: true, iosCategory: IOSCategory.Playback };
 
 /** Each platform defines only its own constants, and Android fails on an undefined one. */
 function listRatingCapabilities(canDislike: boolean): Capability[] {
@@ -47,12 +48,19 @@ function waitForAppStateChange(): Promise<void> {
     });
 }
 
+/** The native player exists already if an earlier setup failed at its options. */
+function ignoreRepeatedSetup(error: { code?: string }): void {
+    if (error.code !== 'player_already_initialized') {
+        throw error;
+    }
+}
+
 export async function setUpTrackPlayer(): Promise<void> {
     // Android refuses setup in the background, and the store would skip every track as unplayable.
     while (Platform.OS === 'android' && AppState.currentState === 'background') {
         await waitForAppStateChange();
     }
-    await TrackPlayer.setupPlayer({ autoHandleInterruptions: true, iosCategory: IOSCategory.Playback });
+    await TrackPlayer.setupPlayer(SETUP_OPTIONS).catch(ignoreRepeatedSetup);
     await TrackPlayer.updateOptions(createOptions({ love: 'none', canDislike: false }));
 }
 

@@ -12,7 +12,7 @@ jest.mock('expo-secure-store', () => ({
     deleteItemAsync: async (key: string) => mockKeystore.delete(key),
 }));
 jest.mock('@react-native-documents/picker', () => ({
-    errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+    errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED', IN_PROGRESS: 'ASYNC_OP_IN_PROGRESS' },
     isErrorWithCode: (error: object) => 'code' in error,
     pickDirectory: jest.fn(),
     releaseLongTermAccess: jest.fn(),
@@ -65,8 +65,11 @@ describe('a picked directory', () => {
         });
     });
 
-    test('cancelling the picker is no error', async () => {
-        jest.mocked(pickDirectory).mockRejectedValue({ code: 'OPERATION_CANCELED' });
+    test.each([
+        ['cancelling the picker', 'OPERATION_CANCELED'],
+        ['opening the picker twice', 'ASYNC_OP_IN_PROGRESS'],
+    ])('%s is no error', async (_name, code) => {
+        jest.mocked(pickDirectory).mockRejectedValue({ code });
 
         expect(await cloud.pickDirectory()).toBeNull();
     });

@@ -1,13 +1,9 @@
-import {
-    errorCodes,
-    isErrorWithCode,
-    pickDirectory,
-    releaseLongTermAccess,
-} from '@react-native-documents/picker';
+import { pickDirectory, releaseLongTermAccess } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { SyncError, type SyncProblem } from '@/domain/sync/SyncError';
 import type { DirectoryLocation } from '@/domain/sync/syncLocation';
 import NativeCloudDirectory from '@/specs/NativeCloudDirectory';
+import { isPickCancelled } from '../documentPicker/isPickCancelled';
 import type { SyncDirectory } from './SyncDirectory';
 
 const PROBLEMS_BY_CODE: Record<string, SyncProblem> = {
@@ -20,9 +16,7 @@ function throwSyncError({ code = '', message }: Error & { code?: string }): neve
 }
 
 function ignoreCancellation(error: Error): null {
-    return isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED
-        ? null
-        : throwSyncError(error);
+    return isPickCancelled(error) ? null : throwSyncError(error);
 }
 
 /** Opens the system picker. Resolves with `null` if the user cancels. */

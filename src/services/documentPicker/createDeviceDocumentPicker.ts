@@ -1,8 +1,9 @@
-import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
+import { pick } from '@react-native-documents/picker';
 import { getFileName } from '@/domain/files/fileNames';
 import NativeFileAccess from '@/specs/NativeFileAccess';
 import type { ExternalFile } from '../fileSystem/FileSystem';
 import type { DocumentPicker } from './DocumentPicker';
+import { isPickCancelled } from './isPickCancelled';
 
 interface FileDescription {
     uri: string;
@@ -25,7 +26,7 @@ export function createDeviceDocumentPicker(): DocumentPicker {
             try {
                 return (await pick({ allowMultiSelection: allowsMultiple })).map(createExternalFile);
             } catch (error) {
-                if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+                if (isPickCancelled(error)) {
                     return [];
                 }
                 throw error;

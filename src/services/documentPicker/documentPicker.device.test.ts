@@ -3,7 +3,7 @@ import { NativeModules } from 'react-native';
 
 jest.mock('@react-native-documents/picker', () => ({
     pick: jest.fn(),
-    errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+    errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED', IN_PROGRESS: 'ASYNC_OP_IN_PROGRESS' },
     isErrorWithCode: (error: object) => 'code' in error,
 }));
 
@@ -22,8 +22,11 @@ test('picked files keep their name and size', async () => {
     expect(await (await createPicker()).pickFiles({ allowsMultiple: true })).toEqual([file]);
 });
 
-test('cancelling the picker gives no files', async () => {
-    pickMock.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+test.each([
+    ['cancelling the picker', 'OPERATION_CANCELED'],
+    ['opening the picker twice', 'ASYNC_OP_IN_PROGRESS'],
+])('%s gives no files', async (_name, code) => {
+    pickMock.mockRejectedValue({ code });
 
     expect(await (await createPicker()).pickFiles({ allowsMultiple: true })).toEqual([]);
 });

@@ -4,7 +4,7 @@ import { createClient, getPatcher, type WebDAVClientError } from 'webdav/react-n
 import { SyncError, type SyncProblem } from '@/domain/sync/SyncError';
 import type { WebDavLocation } from '@/domain/sync/syncLocation';
 import { encodeText } from '@/domain/text/encodeText';
-import { runWithTimeout } from './addRequestTimeout';
+import { runRequest } from './addRequestTimeout';
 import type { SyncDirectory } from './SyncDirectory';
 
 export interface WebDavDirectory extends SyncDirectory {
@@ -67,7 +67,7 @@ export function createWebDavDirectory({ url, username }: WebDavLocation, passwor
             await client.deleteFile(name, { signal }).catch(ignoreNotFound);
         },
         createCollection: () =>
-            runWithTimeout(async (signal) => {
+            runRequest(async (signal) => {
                 if (!(await client.exists('/', { signal }))) {
                     await client.createDirectory('/', { signal });
                 }

@@ -67,7 +67,7 @@ const RESULTS = {
 };
 
 /** Answers every query with the same canned lines. */
-export function createFakeLyricsProvider({ network }: FakeContext): FakeLyricsProvider {
+export function createFakeLyricsProvider({ network }: Pick<FakeContext, 'network'>): FakeLyricsProvider {
     const requests: string[] = [];
     let mode: FakeLyricsMode = 'synced';
     let delayMs = 0;

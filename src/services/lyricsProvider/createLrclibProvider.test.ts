@@ -1,12 +1,16 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { createFakeLyricsProvider, type FakeLyricsMode } from '@dev/fakes/createFakeLyricsProvider';
+import { createFakeNetwork } from '@dev/fakes/createFakeNetwork';
 import { MAX_RESPONSE_SIZE } from './createLrclibClient';
 import { createLrclibProvider } from './createLrclibProvider';
-import { LyricsTimeoutError } from './LyricsProvider';
+import { LyricsTimeoutError, type LyricsProvider } from './LyricsProvider';
 
 type Responder = (response: ServerResponse) => void;
 
+/** A slow machine must not cause a timeout that a test does not ask for. */
+const LONG_TIMEOUT_MS = 200_000;
 const QUERY = { title: 'Canopy', artist: 'Fern Radio', durationMs: 180_400 };
 const RECORD = {
     id: 7,
@@ -25,10 +29,10 @@ function createResponder(body: unknown, status = 200, headers = {}): Responder {
 
 const respondNotFound = createResponder({ name: 'TrackNotFound', statusCode: 404 }, 404);
 
-let server: Server;
+let server: Server | undefined;
 
 /** Starts a loopback server that answers each request with the next of `responders`. */
-async function startServer(responders: Responder[], timeoutMs?: number) {
+async function startServer(responders: Responder[], timeoutMs = LONG_TIMEOUT_MS) {
     const requests: IncomingMessage[] = [];
     server = createServer((request, response) => responders[requests.push(request) - 1]?.(response));
     await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -36,13 +40,66 @@ async function startServer(responders: Responder[], timeoutMs?: number) {
     return { provider: createLrclibProvider({ baseUrl, timeoutMs }), requests };
 }
 
+const RESPONDERS_BY_MODE: Record<FakeLyricsMode, Responder> = {
+    synced: createResponder(RECORD),
+    plain: createResponder({ ...RECORD, syncedLyrics: null }),
+    instrumental: createResponder({ ...RECORD, instrumental: true }),
+    notFound: (response) =>
+        response.req.url?.startsWith('/api/get') ? respondNotFound(response) : response.end('[]'),
+    fail: (response) => response.destroy(),
+};
+
+async function startLrclibProvider(mode: FakeLyricsMode): Promise<LyricsProvider> {
+    const respond = RESPONDERS_BY_MODE[mode];
+    return (await startServer([respond, respond])).provider;
+}
+
+async function startFakeProvider(mode: FakeLyricsMode): Promise<LyricsProvider> {
+    const provider = createFakeLyricsProvider({ network: createFakeNetwork() });
+    provider.setMode(mode);
+    return provider;
+}
+
 function getParameters(request: IncomingMessage | undefined) {
     return Object.fromEntries(new URLSearchParams(request?.url?.split('?')[1]));
 }
 
 afterEach(() => {
-    server.closeAllConnections();
-    server.close();
+    server?.closeAllConnections();
+    server?.close();
+});
+
+describe.each([
+    ['LRCLIB', startLrclibProvider],
+    ['the fake', startFakeProvider],
+])('%s as a LyricsProvider', (_name, startProvider) => {
+    test.each<[FakeLyricsMode, object]>([
+        ['synced', { synced: true, text: expect.stringMatching(/^\[\d+:\d+/) }],
+        ['plain', { synced: false, text: expect.stringMatching(/^\w/) }],
+        ['instrumental', { synced: false, text: '' }],
+    ])('finds %s lyrics', async (mode, expected) => {
+        const provider = await startProvider(mode);
+
+        expect(await provider.findLyrics(QUERY)).toMatchObject(expected);
+    });
+
+    test('an unknown recording has no lyrics', async () => {
+        const provider = await startProvider('notFound');
+
+        expect(await provider.findLyrics(QUERY)).toBeNull();
+    });
+
+    test('an unknown title has no search results', async () => {
+        const provider = await startProvider('notFound');
+
+        expect(await provider.searchLyrics('Canopy')).toEqual([]);
+    });
+
+    test('a network failure is rejected', async () => {
+        const provider = await startProvider('fail');
+
+        await expect(provider.findLyrics(QUERY)).rejects.toMatchObject({ name: 'TypeError' });
+    });
 });
 
 test.each([
@@ -53,12 +110,6 @@ test.each([
     const { provider } = await startServer([createResponder({ ...RECORD, ...fields })]);
 
     expect(await provider.findLyrics(QUERY)).toMatchObject(expected);
-});
-
-test('404 and an empty search mean no lyrics', async () => {
-    const { provider } = await startServer([respondNotFound, createResponder([])]);
-
-    expect(await provider.findLyrics(QUERY)).toBeNull();
 });
 
 test('after 404, the synced search result of the same duration is chosen', async () => {

@@ -32,6 +32,18 @@ const oversizedImports = [
     { name: 'date-fns', message: 'Import date-fns/<function>.' },
 ];
 
+/** The types of Node and the DOM declare these, but the phone lacks them. */
+const missingPhoneGlobals = [
+    'Buffer',
+    'DecompressionStream',
+    'ReadableStream',
+    'TextDecoder',
+    'crypto',
+    'document',
+    'localStorage',
+    'structuredClone',
+];
+
 function restrictImports(files, regex, message) {
     return {
         files,
@@ -78,6 +90,11 @@ export default typescript.config(
             'import-x/no-restricted-paths': ['error', { zones: [...layerZones, shippedCodeZone] }],
             'no-restricted-imports': ['error', { paths: oversizedImports }],
         },
+    },
+    {
+        files: ['src/**'],
+        ignores: TEST_FILES,
+        rules: { 'no-restricted-globals': ['error', ...missingPhoneGlobals] },
     },
     restrictImports(
         ['src/domain/**'],

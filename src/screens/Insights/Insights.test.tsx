@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '@dev/testing/interactions';
+import { addImportedTrack } from '@dev/testing/library';
 import { createTestPhone, renderApp, runEvent } from '@dev/testing/renderApp';
 import { getStarsByTitle, getTrackByTitle } from '@dev/testing/tracks';
 import type { RatingOrigin, RatingValues } from '@/domain/ratings/rating';
+import { renameImportedTrack } from '@/store/importedTracks/thunks';
 import { editRatings } from '@/store/ratings/thunks';
 
 const SONGS = [
@@ -68,6 +70,19 @@ describe('History', () => {
 
         expect(screen.getByText(/^Widget · /)).toBeOnTheScreen();
         expect(screen.getByLabelText('From Not rated to 4 stars')).toBeOnTheScreen();
+    });
+
+    test('lists a renamed file under its new name', async () => {
+        const { store, rateSongs } = await openInsights();
+        await addImportedTrack(store, 'Take 1');
+        await rateSongs(['Take 1'], { stars: 4 });
+        await runEvent(() =>
+            store.dispatch(renameImportedTrack(getTrackByTitle(store, 'Take 1').id, 'Lullaby')),
+        );
+
+        await pressButton('History', 'radio');
+
+        expect(screen.getByText('Lullaby')).toBeOnTheScreen();
     });
 
     test('Revert restores every track of a batch', async () => {

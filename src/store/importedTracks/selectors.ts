@@ -18,3 +18,9 @@ function compareImportOrder(left: Track, right: Track): number {
 export const selectSortedImportedTracks = createSingleEntrySelector([selectImportedTracks], (tracks) =>
     [...tracks].sort(compareImportOrder),
 );
+
+/** The display names of renamed files, by rating key. Their rating records keep the imported title. */
+export const selectRenamedTitles = createSingleEntrySelector([selectImportedTracks], (tracks) => {
+    const renamedTracks = tracks.filter((track) => track.originalTitle !== null);
+    return new Map(renamedTracks.map((track) => [track.ratingKey, track.title]));
+});

@@ -24,6 +24,7 @@ const haveUpcomingItemsChanged = matchStateChange(
     selectIsTrackLoaded,
     selectLibraryTracks,
     selectRenderedAudioPaths,
+    (state) => state.importedTracks,
     (state) => state.queue.trackIds,
     (state) => state.queue.repeatMode,
     (state) => state.playback.stopsAfterTrack,

@@ -1,10 +1,12 @@
 import { SETTLE_MS } from '@dev/testing/createTestDevice';
-import { getTrackByTitle, launchWithSongs, playAllTracks } from '@dev/testing/tracks';
+import { createTestTrack, getTrackByTitle, launchWithSongs, playAllTracks } from '@dev/testing/tracks';
+import { importedTracksStored } from '../importedTracks/slice';
+import { renameImportedTrack } from '../importedTracks/thunks';
 import { selectNotice } from '../notice/slice';
 import { selectPlayStats } from '../playStats/selectors';
 import { selectCurrentTrack } from '../queue/selectors';
 import { repeatModeCycled } from '../queue/slice';
-import { removeQueuedTrack } from '../queue/thunks';
+import { enqueueTracks, removeQueuedTrack } from '../queue/thunks';
 import { selectIsPlaying } from './slice';
 import { pausePlayback, seekTo, skipToNext, skipToPrevious } from './thunks';
 
@@ -74,6 +76,18 @@ describe('the queue', () => {
         await jest.advanceTimersByTimeAsync(SETTLE_MS);
 
         expect(player.state).toMatchObject({ isPlaying: true, currentItem: { title: 'Canopy' } });
+    });
+
+    test('the player receives the new name of an upcoming file', async () => {
+        const { store, player } = await startPlayback();
+        const track = createTestTrack({ title: 'Take 1' });
+        store.dispatch(importedTracksStored([track]));
+        store.dispatch(enqueueTracks([track], 'next'));
+
+        store.dispatch(renameImportedTrack(track.id, 'Lullaby'));
+        await jest.advanceTimersByTimeAsync(SETTLE_MS);
+
+        expect(player.state.upcomingItems[0]?.title).toBe('Lullaby');
     });
 });
 

@@ -15,6 +15,8 @@ import { useOpenSheet } from '@/components/sheets/SheetProvider';
 import { Caption, Label } from '@/components/Typography';
 import type { HistoryEntry } from '@/domain/history/history';
 import type { RatingOrigin } from '@/domain/ratings/rating';
+import { useAppSelector } from '@/store/hooks';
+import { selectRenamedTitles } from '@/store/importedTracks/selectors';
 import { PAGE_MARGIN } from '@/theme';
 import { getEntryDetails, getEntryTitle } from './describeEntry';
 import { RevertSheet } from './RevertSheet';
@@ -40,13 +42,14 @@ const Container = styled(Touchable)`
 
 export function HistoryRow({ entry }: { entry: HistoryEntry }) {
     const openSheet = useOpenSheet();
+    const title = getEntryTitle(entry, useAppSelector(selectRenamedTitles));
     return (
         <Container onPress={() => openSheet(<RevertSheet entry={entry} />)}>
             <ArtworkFrame $size={THUMBNAIL_SIZE}>
                 <Icon icon={ORIGIN_ICONS[entry.origin]} size={20} color="secondaryText" strokeWidth={1.6} />
             </ArtworkFrame>
             <Fill $gap={2}>
-                <Label numberOfLines={1}>{getEntryTitle(entry)}</Label>
+                <Label numberOfLines={1}>{title}</Label>
                 <Caption numberOfLines={1}>{getEntryDetails(entry)}</Caption>
             </Fill>
             {entry.trackCount === 1 ? <ValueChange change={entry.firstChange} /> : <Chevron />}

@@ -10,6 +10,7 @@ import { t } from '@/i18n';
 import { joinDetails } from '@/i18n/format';
 import { revertHistoryEntry } from '@/store/history/thunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectRenamedTitles } from '@/store/importedTracks/selectors';
 import { noticeShown } from '@/store/notice/slice';
 import { selectShownRating } from '@/store/ratings/selectors';
 import { selectIsSyncEnabled } from '@/store/settings/slice';
@@ -19,7 +20,11 @@ import { ValueChange } from './ValueChange';
 const LISTED_CHANGE_COUNT = 4;
 
 function ChangeRow({ change }: { change: HistoryChange }) {
-    const title = useAppSelector((state) => selectShownRating(state, change.ratingKey)?.title);
+    const title = useAppSelector(
+        (state) =>
+            selectRenamedTitles(state).get(change.ratingKey) ??
+            selectShownRating(state, change.ratingKey)?.title,
+    );
     return (
         <ListRowContent
             title={title ?? t('history.revert.deletedFile')}

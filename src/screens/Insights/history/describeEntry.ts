@@ -17,8 +17,13 @@ export function formatDay(timestamp: number): string {
     return format(timestamp, isThisYear(timestamp) ? 'EEEE, MMMM d' : 'MMMM d, yyyy');
 }
 
-export function getEntryTitle({ trackCount, firstTitle }: HistoryEntry): string {
-    return trackCount === 1 ? firstTitle : t('history.trackCount', { count: trackCount });
+export function getEntryTitle(
+    { trackCount, firstTitle, firstChange }: HistoryEntry,
+    renamedTitles: ReadonlyMap<string, string>,
+): string {
+    return trackCount === 1
+        ? (renamedTitles.get(firstChange.ratingKey) ?? firstTitle)
+        : t('history.trackCount', { count: trackCount });
 }
 
 /** Returns "Widget · 14:05". */

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButton, pressElement, pressStar, typeText } from '@dev/testing/interactions';
 import {
     chooseMenuAction,
@@ -40,6 +40,18 @@ test('albums are found by artist', async () => {
 });
 
 describe('an album page', () => {
+    test('opens once on a double tap', async () => {
+        await renderLibrary();
+        await openTab('Albums');
+        const albumCard = screen.getByRole('button', { name: 'Understory' });
+
+        fireEvent.press(albumCard);
+        await pressElement(albumCard);
+        await pressButton('Back');
+
+        expect(screen.getByRole('heading', { name: 'Albums' })).toBeOnTheScreen();
+    });
+
     test('plays in track order', async () => {
         const { player } = await renderAlbumPage();
 

@@ -36,7 +36,7 @@ const ArtistRow = memo(function ArtistRow({ artist }: { artist: Artist }) {
             aria-valuetext={joinDetails(caption, describeAverage(summary))}
             leading={<CircleMask>{coverTrack && <Artwork track={coverTrack} />}</CircleMask>}
             trailing={<AverageStars summary={summary} />}
-            onPress={() => navigation.push('Artist', { id: artist.id })}
+            onPress={() => navigation.navigate('Artist', { id: artist.id })}
         />
     );
 });

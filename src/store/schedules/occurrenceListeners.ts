@@ -5,6 +5,7 @@ import { noticeShown } from '../notice/slice';
 import { progressReported, selectIsPlaying } from '../playback/slice';
 import { playTracks } from '../queue/thunks';
 import { selectAreRatingLinksCurrent } from '../ratingLinks/selectors';
+import { setSleepTimer } from '../sleepTimer/thunks';
 import type { RootState, StartListening } from '../types';
 import { waitForState } from '../waitForState';
 import { notificationPressed, occurrenceRequested } from './actions';
@@ -45,6 +46,7 @@ export function addOccurrenceListeners(startListening: StartListening): void {
                 return;
             }
             dispatch(scheduleUpdated({ id, lastPlayedFireAt: fireAt }));
+            dispatch(setSleepTimer('off'));
             dispatch(playTracks(tracks, { sourceName: schedule.targetName, shuffle: schedule.shuffle }));
 
             // The system can refuse audio in the background. A tap must then still start this occurrence.

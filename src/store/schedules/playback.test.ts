@@ -1,11 +1,14 @@
 import { INEXACT_ALARM_DELAY_MS } from '@dev/fakes/createFakeNotifications';
 import { SETTLE_MS } from '@dev/testing/createTestDevice';
 import { advanceMinutes, launchWithSchedule, saveTestSchedule } from '@dev/testing/schedules';
+import { createSharedItem } from '@dev/testing/shares';
 import { getTrackByTitle, playAllTracks } from '@dev/testing/tracks';
-import { createTrackTarget } from '@/domain/schedules/scheduleTarget';
+import { createPlaylistTarget, createTrackTarget } from '@/domain/schedules/scheduleTarget';
 import type { AppStore } from '../createStore';
 import { pausePlayback, skipToNext } from '../playback/thunks';
 import { settingsChanged } from '../settings/slice';
+import { saveSharedList } from '../sharedLists/thunks';
+import { setSleepTimer } from '../sleepTimer/thunks';
 
 const PLAYING_SUNRISE = { isPlaying: true, currentItem: { title: 'Lichen' } };
 
@@ -157,6 +160,27 @@ test('a schedule with shuffle shuffles the queue', async () => {
     await advanceMinutes(2);
 
     expect(store.getState().queue).toMatchObject({ sourceName: 'Sunrise', isShuffled: true });
+});
+
+test('a sleep timer from earlier listening does not stop a schedule', async () => {
+    const { store, player } = await launchWithSchedule();
+    await playAndPause(store);
+    store.dispatch(setSleepTimer('endOfTrack'));
+
+    await advanceMinutes(6);
+
+    expect(player.state).toMatchObject({ isPlaying: true, currentItem: { title: 'Glaze' } });
+});
+
+test('a shared list plays the tracks that this phone has', async () => {
+    const { store, player } = await launchWithSchedule();
+    const items = ['Paper Lanterns', 'Glaze'].map((title) => createSharedItem({ title }));
+    store.dispatch(saveSharedList({ id: 'maya', label: 'Maya', receivedAt: 0, items }));
+    saveTestSchedule(store, createPlaylistTarget({ kind: 'shared', id: 'maya', name: 'Shared from Maya' }));
+
+    await advanceMinutes(3);
+
+    expect(player.state).toMatchObject({ isPlaying: true, currentItem: { title: 'Glaze' } });
 });
 
 test('a disabled schedule plays nothing', async () => {

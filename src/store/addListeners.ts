@@ -11,6 +11,7 @@ import { addMidiRenderListeners } from './midiRenders/listeners';
 import { addPlayStatsListeners } from './playStats/listeners';
 import { addPlaybackListeners } from './playback/listeners';
 import { addQueueListeners } from './queue/listeners';
+import { addQuickRateListeners } from './quickRate/listeners';
 import { addRatingLinkListeners } from './ratingLinks/listeners';
 import { addScheduleListeners } from './schedules/listeners';
 import { addSleepTimerListeners } from './sleepTimer/listeners';
@@ -44,5 +45,6 @@ export function addListeners(startListening: StartListening): void {
     addIncomingShareListeners(startListening);
     addCompanionListeners(startListening);
     addWatchListeners(startListening);
+    addQuickRateListeners(startListening);
     addSuspendedQueueListeners(startListening);
 }

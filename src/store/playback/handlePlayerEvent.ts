@@ -19,10 +19,10 @@ function handleTrackEnd(): AppThunk {
             dispatch(cueTrack(queue.currentIndex, { shouldPlay: false }));
         } else if (playback.stopsAfterTrack || followingIndex === null) {
             dispatch(skipToNext({ shouldPlay: false }));
+            dispatch(stopAfterTrackChanged(false));
         } else {
             dispatch(cueTrack(followingIndex));
         }
-        dispatch(stopAfterTrackChanged(false));
     };
 }
 

@@ -64,11 +64,15 @@ export function seekBy(offsetMs: number): AppThunk {
     return (dispatch, getState) => dispatch(seekTo(selectPositionMs(getState()) + offsetMs));
 }
 
-/** Moves to the next playable track. At the end of the queue, it returns to the first track and stops. */
+/** Moves to the next playable track. After the last, a queue without excerpts stops at its first track. */
 export function skipToNext(options?: CueOptions): AppThunk {
     return (dispatch, getState) => {
         const nextIndex = selectNextPlayableIndex(getState());
-        dispatch(nextIndex === null ? cueTrack(0, { shouldPlay: false }) : cueTrack(nextIndex, options));
+        if (nextIndex !== null) {
+            dispatch(cueTrack(nextIndex, options));
+        } else if (!getState().queue.playsExcerpts) {
+            dispatch(cueTrack(0, { shouldPlay: false }));
+        }
     };
 }
 

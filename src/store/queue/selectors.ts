@@ -35,7 +35,11 @@ export function selectNextPlayableIndex(state: RootState): number | null {
     return null;
 }
 
+/** Returns `null` among excerpts, where only Quick Rate's Undo goes back. */
 export function selectPreviousPlayableIndex(state: RootState): number | null {
+    if (state.queue.playsExcerpts) {
+        return null;
+    }
     for (let index = state.queue.currentIndex - 1; index >= 0; index--) {
         if (selectIsIndexPlayable(state, index)) {
             return index;

@@ -53,13 +53,9 @@ export function startQuickRate(tracks: readonly Track[]): AppThunk<Promise<boole
     };
 }
 
-/** Rates `track`, or skips it if `stars` is 0, and moves to the next excerpt. */
-export function completeQuickRateStep(track: Track, stars: number): AppThunk {
+/** Counts `track` as done. If it is the current excerpt, the next one starts. */
+export function recordQuickRateStep(track: Track, stars: number, historyEntryId: string): AppThunk {
     return (dispatch, getState) => {
-        const historyEntryId = createId();
-        if (stars > 0) {
-            dispatch(editRatings([{ target: track, values: { stars } }], 'phone', historyEntryId));
-        }
         dispatch(stepCompleted({ trackId: track.id, title: track.title, stars, historyEntryId }));
         if (selectCurrentTrackId(getState()) !== track.id) {
             return;
@@ -71,6 +67,17 @@ export function completeQuickRateStep(track: Track, stars: number): AppThunk {
         } else {
             dispatch(cueTrack(nextIndex));
         }
+    };
+}
+
+/** Rates `track`, or skips it if `stars` is 0, and moves to the next excerpt. */
+export function completeQuickRateStep(track: Track, stars: number): AppThunk {
+    return (dispatch) => {
+        const historyEntryId = createId();
+        if (stars > 0) {
+            dispatch(editRatings([{ target: track, values: { stars } }], 'phone', historyEntryId));
+        }
+        dispatch(recordQuickRateStep(track, stars, historyEntryId));
     };
 }
 

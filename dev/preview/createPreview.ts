@@ -1,10 +1,10 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { createDevicePlayer } from '@/services/player/createDevicePlayer';
 import { createDeviceViewCapture } from '@/services/viewCapture/createDeviceViewCapture';
 import { createStore, type AppStore } from '@/store/createStore';
 import { createFakeFileSystem } from '../fakes/createFakeFileSystem';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { createPreviewMidiRenderer } from '../midi/createPreviewMidiRenderer';
+import { createPreviewPlayer } from './createPreviewPlayer';
 import { openBrowserFileStore } from './openBrowserFileStore';
 import { pickBrowserFiles } from './pickBrowserFiles';
 import { getPreviewOption } from './previewOptions';
@@ -39,7 +39,7 @@ export async function createPreview(): Promise<Preview> {
 
     const store = createStore({
         ...services,
-        player: createDevicePlayer(),
+        player: createPreviewPlayer(),
         viewCapture: createDeviceViewCapture(fileSystem),
     });
     return { store, services, eraseData };

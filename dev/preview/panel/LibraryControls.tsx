@@ -2,6 +2,7 @@ import { MAX_STARS } from '@/domain/ratings/rating';
 import { selectCurrentTrack } from '@/store/queue/selectors';
 import { getDemoAudioUrl } from '../../demo/demoLibrary';
 import type { Preview } from '../createPreview';
+import { CATALOG_SONG } from '../createPreviewPlayer';
 import { getPreviewOption } from '../previewOptions';
 import { PanelCheckbox, PanelSection, PanelSelect } from './controls';
 
@@ -12,6 +13,10 @@ function addSong({ services: { musicLibrary } }: Preview): void {
     const title = `New Arrival ${songs.length + 1}`;
     const url = getDemoAudioUrl(title, ADDED_SONG_DURATION_MS);
     musicLibrary.setSongs([...songs, { title, url, durationMs: ADDED_SONG_DURATION_MS }]);
+}
+
+function addCatalogSong({ services: { musicLibrary } }: Preview): void {
+    musicLibrary.setSongs([...musicLibrary.getSongs(), CATALOG_SONG]);
 }
 
 /** Gives the current song its next rating, as the Music app would. */
@@ -41,6 +46,7 @@ function IosLibraryControls({ preview }: { preview: Preview }) {
                 initialValue={modes.hasSubscription}
                 onChange={(isChecked) => changeInOtherApp(preview, () => (modes.hasSubscription = isChecked))}
             />
+            <button onClick={() => addCatalogSong(preview)}>Add an Apple Music song</button>
             <button onClick={() => rateCurrentSong(preview)}>Rate current song in Music</button>
         </>
     );

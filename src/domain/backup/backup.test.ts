@@ -3,7 +3,7 @@ import { editSampleBackup, encodeBackupFile, SAMPLE_BACKUP } from '@dev/testing/
 import { createReadableFile } from '../files/readableFile';
 import { encodeText } from '../text/encodeText';
 import { hashText } from '../text/hashText';
-import { BackupError, MAX_BACKUP_SIZE } from './backup';
+import { BackupError, MAX_BACKUP_RATING_COUNT, MAX_BACKUP_SIZE } from './backup';
 import { readBackup } from './readBackup';
 
 const readBytes = (bytes: Uint8Array) => readBackup(createReadableFile('backup', bytes));
@@ -75,4 +75,16 @@ test('a file over the size limit is rejected unread', async () => {
     const file = { name: 'backup', size: MAX_BACKUP_SIZE + 1, readRange: jest.fn() };
     await expect(readBackup(file)).rejects.toMatchObject({ reason: 'tooLarge' });
     expect(file.readRange).not.toHaveBeenCalled();
+});
+
+test('a file with one rating over the limit is rejected', async () => {
+    const row = ['key', '', null, null, null, null, 1, 1, '', 'none', 0, '', 1, ''];
+    const createLine = (rowCount: number) =>
+        `${JSON.stringify({ type: 'ratings', value: Array(rowCount).fill(row) })}\n`;
+    // The sample has two ratings of its own.
+    const lines = createLine(1000).repeat(MAX_BACKUP_RATING_COUNT / 1000 - 1) + createLine(999);
+
+    await expect(readBytes(editSampleBackup('\n', `\n${lines}`))).rejects.toMatchObject({
+        reason: 'tooLarge',
+    });
 });

@@ -12,6 +12,9 @@ export const BACKUP_EXTENSION = 'starlingbackup';
 /** Applies to the file and to its decompressed content. */
 export const MAX_BACKUP_SIZE = 200e6;
 
+/** The size limit alone admits 1.4 million ratings, which need over 500 MB of memory. */
+export const MAX_BACKUP_RATING_COUNT = 500_000;
+
 /** Describes a track of the system library, whose id may differ on the phone that restores the backup. */
 export interface TrackReference extends TrackIdentity {
     id: string;
@@ -46,5 +49,11 @@ export class BackupError extends Error {
 export function assertBackupSize(size: number): void {
     if (size > MAX_BACKUP_SIZE) {
         throw new BackupError('tooLarge', `size ${size} exceeds ${MAX_BACKUP_SIZE} bytes`);
+    }
+}
+
+export function assertBackupRatingCount(ratingCount: number): void {
+    if (ratingCount > MAX_BACKUP_RATING_COUNT) {
+        throw new BackupError('tooLarge', `ratingCount ${ratingCount} exceeds ${MAX_BACKUP_RATING_COUNT}`);
     }
 }

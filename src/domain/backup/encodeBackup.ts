@@ -3,7 +3,7 @@ import { splitIntoChunks } from '../collections/arrays';
 import { concatenateBytes } from '../files/concatenateBytes';
 import type { FileChunk } from '../files/fileChunks';
 import { encodeText } from '../text/encodeText';
-import { assertBackupSize, type Backup } from './backup';
+import { assertBackupRatingCount, assertBackupSize, type Backup } from './backup';
 import { BACKUP_FORMAT, BACKUP_VERSION, toRatingRow, type BackupLine } from './backupFormat';
 
 const ITEMS_PER_LINE = 250;
@@ -38,6 +38,7 @@ function listLines(backup: Backup) {
 
 /** Encodes gzipped JSON Lines, a line at a time. Android backs up no app that has over 25 MB of data. */
 export function* encodeBackup(backup: Backup): Generator<FileChunk> {
+    assertBackupRatingCount(backup.ratings.length);
     const output: Uint8Array[] = [];
     const gzip = new Gzip({ level: 1, mtime: 0 }, (bytes) => output.push(bytes));
     let contentSize = 0;

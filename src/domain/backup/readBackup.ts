@@ -1,6 +1,6 @@
 import type { ProgressOptions } from '../files/fileChunks';
 import type { ReadableFile } from '../files/readableFile';
-import { assertBackupSize, BackupError, type Backup } from './backup';
+import { assertBackupRatingCount, assertBackupSize, BackupError, type Backup } from './backup';
 import {
     BACKUP_VERSION,
     headerSchema,
@@ -50,6 +50,7 @@ function addLine(backup: Backup, { type, value }: BackupLine): void {
     switch (type) {
         case 'ratings':
             backup.ratings.push(...value.map(parseRatingRow));
+            assertBackupRatingCount(backup.ratings.length);
             break;
         case 'playlist':
             addListPart(backup.playlists, value, (playlist) => playlist.trackIds);

@@ -91,7 +91,7 @@ export const importExport = {
         notBackup: "This isn't a Starling backup. Choose a file whose name ends in .starlingbackup.",
         corrupt: 'This backup is incomplete or damaged. Copy it again, or choose another one.',
         newerVersion: 'This backup is from a newer version of Starling. Update the app to restore it.',
-        tooLarge: 'A backup can hold up to %{maxSize}.',
+        tooLarge: 'A backup can hold up to %{maxSize} and %{maxRatingCount} ratings.',
         fileError: 'Check that your phone has free space, and try again.',
     },
     automatic: {

@@ -1,6 +1,6 @@
 import { Banner } from '@/components/status/Banner';
 import { ProgressCard } from '@/components/status/ProgressCard';
-import { MAX_BACKUP_SIZE } from '@/domain/backup/backup';
+import { MAX_BACKUP_RATING_COUNT, MAX_BACKUP_SIZE } from '@/domain/backup/backup';
 import { t } from '@/i18n';
 import { formatByteCount } from '@/i18n/format';
 import type { FileTask } from '../useFileTask';
@@ -24,6 +24,7 @@ export function FileTaskStatus({ task: { state, cancelTask } }: { task: FileTask
                     title={t(`importExport.${state.name}.failed`)}
                     message={t(`importExport.failure.${state.reason}`, {
                         maxSize: formatByteCount(MAX_BACKUP_SIZE),
+                        maxRatingCount: MAX_BACKUP_RATING_COUNT,
                     })}
                     action={{ title: t('common.dismiss'), onPress: cancelTask }}
                 />

@@ -178,6 +178,13 @@ test.each(['3600', 'Fri, 01 Jan 2100 00:00:00 GMT'])(
     },
 );
 
+test('a body of exactly the size limit is accepted', async () => {
+    const body = JSON.stringify(RECORD).padEnd(MAX_RESPONSE_SIZE);
+    const { provider } = await startServer([(response) => response.end(body)]);
+
+    expect(await provider.findLyrics(QUERY)).toMatchObject({ id: RECORD.id });
+});
+
 test.each<[string, Responder, string]>([
     ['status 500', createResponder({}, 500), 'status 500'],
     ['an HTML page', (response) => response.end('<html>Sign in to Wi-Fi</html>'), 'JSON'],

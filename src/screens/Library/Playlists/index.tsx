@@ -12,6 +12,7 @@ import { TEMPLATE_NAMES } from '@/domain/smartPlaylists/templates';
 import { t } from '@/i18n';
 import { useAppSelector } from '@/store/hooks';
 import { selectPlaylistResults } from '@/store/playlists/selectors';
+import { LibraryAccessBanner } from '../access/LibraryAccessBanner';
 import { CorrectionNote, NoSearchResults } from '../components/SearchFeedback';
 import { FIXED_SCROLL_OFFSET, TAB_LIST_PROPS } from '../tabListProps';
 import { EntryRow } from './EntryRow';
@@ -55,6 +56,7 @@ export function PlaylistsTab() {
                 <NewButton />
             </LargeTitleBar>
             <SearchField placeholder={t('playlists.search')} value={query} onChange={setQuery} />
+            <LibraryAccessBanner />
             <CorrectionNote correctedQuery={correctedQuery} />
             {entries.length > 0 ? (
                 <FlashList

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { pressButton } from '@dev/testing/interactions';
+import { openTab } from '@dev/testing/library';
 import { returnToApp, waitForRescan } from '@dev/testing/libraryEvents';
 import { advanceTime, createTestPhone, renderApp } from '@dev/testing/renderApp';
 import type { LibraryAccess } from '@/services/musicLibrary/MusicLibrary';
@@ -44,6 +45,14 @@ test('refusing access offers "Open Settings"', async () => {
     await pressButton('Open Settings');
 
     expect(openSettings).toHaveBeenCalled();
+});
+
+test('Playlists offers "Open Settings" while access is denied', async () => {
+    await createPhone('denied').openLibrary();
+
+    await openTab('Playlists');
+
+    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 });
 
 test('access granted in Settings is noticed on return', async () => {

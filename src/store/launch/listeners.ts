@@ -6,6 +6,7 @@ import { appLaunched, appStarted } from '../lifecycle/actions';
 import { selectIsInForeground, urlReceived } from '../lifecycle/slice';
 import { selectIsPlaying } from '../playback/slice';
 import { resumePlayback } from '../playback/thunks';
+import { selectCurrentTrack } from '../queue/selectors';
 import { playTracks } from '../queue/thunks';
 import { playLaunchSchedule } from '../schedules/thunks';
 import { storageOpened } from '../storage/slice';
@@ -15,7 +16,8 @@ import type { AppThunk, RootState, StartListening } from '../types';
 import { waitForState } from '../waitForState';
 
 function selectIsAutoplayReady(state: RootState): boolean {
-    return state.settings.autoplay !== 'shuffleAll' || selectIsLibrarySettled(state);
+    const needsScan = state.settings.autoplay === 'shuffleAll' || !selectCurrentTrack(state);
+    return !needsScan || selectIsLibrarySettled(state);
 }
 
 function startAutoplay(): AppThunk {

@@ -17,11 +17,11 @@ interface BankPreview {
 
 interface SoundBankActivityState {
     importingFile: ExternalFile | null;
-    importFailure: BankImportFailure | null;
+    importFailures: BankImportFailure[];
     preview: BankPreview | null;
 }
 
-const initialState: SoundBankActivityState = { importingFile: null, importFailure: null, preview: null };
+const initialState: SoundBankActivityState = { importingFile: null, importFailures: [], preview: null };
 
 const slice = createSlice({
     name: 'soundBankActivity',
@@ -29,18 +29,19 @@ const slice = createSlice({
     reducers: {
         bankImportStarted(state, { payload: file }: PayloadAction<ExternalFile>) {
             state.importingFile = file;
-            state.importFailure = null;
         },
         bankImportEnded(state, { payload: failure }: PayloadAction<BankImportFailure | null>) {
             state.importingFile = null;
-            state.importFailure = failure;
+            if (failure) {
+                state.importFailures.push(failure);
+            }
         },
         /** The copy cannot be interrupted, so it runs on and is then discarded. */
         bankImportCancelled(state) {
             state.importingFile = null;
         },
-        bankImportFailureDismissed(state) {
-            state.importFailure = null;
+        bankImportFailuresDismissed(state) {
+            state.importFailures = [];
         },
         bankPreviewStarted(state, action: PayloadAction<BankPreview>) {
             state.preview = action.payload;
@@ -53,7 +54,7 @@ const slice = createSlice({
         }),
     selectors: {
         selectImportingBankFile: (state) => state.importingFile,
-        selectBankImportFailure: (state) => state.importFailure,
+        selectBankImportFailures: (state) => state.importFailures,
         selectBankPreview: (state) => state.preview,
     },
 });
@@ -63,7 +64,7 @@ export const {
     bankImportStarted,
     bankImportEnded,
     bankImportCancelled,
-    bankImportFailureDismissed,
+    bankImportFailuresDismissed,
     bankPreviewStarted,
 } = slice.actions;
-export const { selectImportingBankFile, selectBankImportFailure, selectBankPreview } = slice.selectors;
+export const { selectImportingBankFile, selectBankImportFailures, selectBankPreview } = slice.selectors;

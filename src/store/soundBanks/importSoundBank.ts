@@ -9,6 +9,7 @@ import { copyWithinLimits } from '../fileImport/copyAudioFile';
 import { noticeShown } from '../notice/slice';
 import {
     bankImportEnded,
+    bankImportFailuresDismissed,
     bankImportStarted,
     selectImportingBankFile,
     type BankImportFailure,
@@ -73,27 +74,39 @@ function importBankFile(file: ExternalFile): AppThunk<Promise<BankRefusal | null
         });
 }
 
-/** Lets the user pick a bank, then imports and selects it. */
-export function importSoundBank(): AppThunk<Promise<void>> {
-    return async (dispatch, getState, { documentPicker, fileSystem, logger }) => {
-        const [file] = await documentPicker.pickFiles({ allowsMultiple: false }).catch((error) => {
-            logger.warn('Picking a sound bank failed', error);
-            dispatch(noticeShown(t('app.openFileFailed')));
-            return [];
-        });
-        if (!file) {
-            return;
-        }
+/** Shows the import of `file` and any failure. Resolves with whether the user cancelled it. */
+function runBankImport(file: ExternalFile): AppThunk<Promise<boolean>> {
+    return async (dispatch, getState, { logger }) => {
         dispatch(bankImportStarted(file));
         const reason = await dispatch(importBankFile(file)).catch((error): BankImportFailure['reason'] => {
             logger.warn('Importing a sound bank failed', error);
             return LIMIT_REASONS[getImportRefusal(error)] ?? 'unreadable';
         });
-        if (selectImportingBankFile(getState()) === file) {
+        const isCancelled = selectImportingBankFile(getState()) !== file;
+        if (!isCancelled) {
             dispatch(bankImportEnded(reason && { fileName: file.name, reason }));
         }
-        await fileSystem
-            .releaseExternalFile(file)
-            .catch((error) => logger.warn('Releasing a picked file failed', error));
+        return isCancelled;
+    };
+}
+
+/** Lets the user pick banks, and imports them in order. The last one that is accepted becomes selected. */
+export function importSoundBank(): AppThunk<Promise<void>> {
+    return async (dispatch, _getState, { documentPicker, fileSystem, logger }) => {
+        const files = await documentPicker.pickFiles({ allowsMultiple: true }).catch((error) => {
+            logger.warn('Picking a sound bank failed', error);
+            dispatch(noticeShown(t('files.pickerFailed')));
+            return [];
+        });
+        dispatch(bankImportFailuresDismissed());
+        let isCancelled = false;
+        for (const file of files) {
+            if (!isCancelled) {
+                isCancelled = await dispatch(runBankImport(file));
+            }
+            await fileSystem
+                .releaseExternalFile(file)
+                .catch((error) => logger.warn('Releasing a picked file failed', error));
+        }
     };
 }

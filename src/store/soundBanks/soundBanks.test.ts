@@ -7,7 +7,7 @@ import { BUILT_IN_BANK, type ImportedSoundBank } from '@/domain/midi/soundBank';
 import { selectNotice } from '../notice/slice';
 import { pausePlayback, resumePlayback, seekTo } from '../playback/thunks';
 import { enqueueTracks } from '../queue/thunks';
-import { bankImportCancelled, selectBankImportFailure, selectBankPreview } from '../soundBankActivity/slice';
+import { bankImportCancelled, selectBankImportFailures, selectBankPreview } from '../soundBankActivity/slice';
 import { startBankPreview } from '../soundBankActivity/thunks';
 import type { AppThunk } from '../types';
 import { importSoundBank } from './importSoundBank';
@@ -27,8 +27,8 @@ async function launchWithCuedMidi() {
         await jest.advanceTimersByTimeAsync(SETTLE_MS);
     }
 
-    function importBank(file: TestFile): Promise<void> {
-        setNextPick(device, [file]);
+    function importBank(...files: TestFile[]): Promise<void> {
+        setNextPick(device, files);
         return runThunk(importSoundBank());
     }
 
@@ -68,7 +68,7 @@ describe('importing a bank', () => {
 
         await importBank(file);
 
-        expect(selectBankImportFailure(store.getState())?.reason).toBe(reason);
+        expect(selectBankImportFailures(store.getState())).toMatchObject([{ reason }]);
         expect(fileSystem.listAllPaths()).toEqual(pathsBefore);
     });
 
@@ -82,7 +82,16 @@ describe('importing a bank', () => {
 
         await runThunk(importSoundBank());
 
-        expect(selectBankImportFailure(store.getState())?.reason).toBe(reason);
+        expect(selectBankImportFailures(store.getState())).toMatchObject([{ reason }]);
+    });
+
+    test('a refused file does not stop the other banks of its pick', async () => {
+        const { store, importBank } = await launchWithCuedMidi();
+
+        await importBank('midi/compressed.sf3', SINE_BANK);
+
+        expect(selectCurrentBank(store.getState()).name).toBe('sine');
+        expect(selectBankImportFailures(store.getState())).toMatchObject([{ fileName: 'compressed.sf3' }]);
     });
 
     test('a cancelled import keeps nothing', async () => {

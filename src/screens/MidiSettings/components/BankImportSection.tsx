@@ -9,8 +9,8 @@ import { t } from '@/i18n';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import {
     bankImportCancelled,
-    bankImportFailureDismissed,
-    selectBankImportFailure,
+    bankImportFailuresDismissed,
+    selectBankImportFailures,
     selectImportingBankFile,
 } from '@/store/soundBankActivity/slice';
 import { importSoundBank } from '@/store/soundBanks/importSoundBank';
@@ -23,19 +23,21 @@ export function BankImportSection() {
     const dispatch = useAppDispatch();
     const { colors } = useTheme();
     const importingFile = useAppSelector(selectImportingBankFile);
-    const failure = useAppSelector(selectBankImportFailure);
+    const failures = useAppSelector(selectBankImportFailures);
+    const dismissAction = {
+        title: t('common.dismiss'),
+        onPress: () => dispatch(bankImportFailuresDismissed()),
+    };
     return (
         <>
-            {failure && (
+            {failures.map((failure, index) => (
                 <Banner
+                    key={index}
                     title={t('midi.importFailed', { name: failure.fileName })}
                     message={t(`midi.importFailures.${failure.reason}`)}
-                    action={{
-                        title: t('common.dismiss'),
-                        onPress: () => dispatch(bankImportFailureDismissed()),
-                    }}
+                    action={index === failures.length - 1 ? dismissAction : undefined}
                 />
-            )}
+            ))}
             <Section footer={t('midi.importHint')}>
                 {importingFile === null ? (
                     <ListRow

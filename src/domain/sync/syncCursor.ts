@@ -2,12 +2,15 @@ import { isFileOfDevice, type SyncFileStatus } from './syncFile';
 
 /** Compaction starts once a device has this many small files. */
 export const COMPACTION_FILE_COUNT = 20;
-const MAX_SMALL_FILE_SIZE = 100_000;
+/** About 100 KB. The limit is not in bytes, because some providers report no sizes. */
+export const MAX_SMALL_FILE_RECORD_COUNT = 300;
 
 /** A file that was merged or rejected. It is read again only if its size changes. */
 export interface CursorEntry {
     name: string;
+    /** In bytes, or 0 if the provider does not report it. */
     size: number;
+    recordCount: number;
     status: SyncFileStatus;
 }
 
@@ -31,7 +34,9 @@ function listOwnFiles(cursor: SyncCursor, deviceId: string): CursorEntry[] {
 
 /** Lists the small files of `deviceId`, or nothing while they are too few to compact. */
 export function listCompactableFiles(cursor: SyncCursor, deviceId: string): CursorEntry[] {
-    const smallFiles = listOwnFiles(cursor, deviceId).filter(({ size }) => size <= MAX_SMALL_FILE_SIZE);
+    const smallFiles = listOwnFiles(cursor, deviceId).filter(
+        ({ recordCount }) => recordCount <= MAX_SMALL_FILE_RECORD_COUNT,
+    );
     return smallFiles.length >= COMPACTION_FILE_COUNT ? smallFiles : [];
 }
 

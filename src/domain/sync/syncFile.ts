@@ -26,6 +26,7 @@ export interface EncodedSyncFile {
     text: string;
     /** In bytes. */
     size: number;
+    recordCount: number;
 }
 
 export function isSyncFileName(name: string): boolean {
@@ -52,7 +53,7 @@ export function encodeSyncFiles(
         const size = encodeText(text).length;
         return size > MAX_SYNC_FILE_SIZE && chunk.length > 1
             ? encodeSyncFiles(chunk, deviceId, Math.ceil(chunk.length / 2))
-            : [{ name: `${deviceId}-${createId()}.json`, text, size }];
+            : [{ name: `${deviceId}-${createId()}.json`, text, size, recordCount: chunk.length }];
     });
 }
 

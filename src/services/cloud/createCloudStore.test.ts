@@ -1,7 +1,11 @@
 import { createFakeSyncDirectory } from '@dev/fakes/createFakeSyncDirectory';
 import { describeSyncDirectory } from '@dev/testing/describeSyncDirectory';
 import { createStarsRating, getCloudStars } from '@dev/testing/sync';
-import { COMPACTION_FILE_COUNT, type SyncCursor } from '@/domain/sync/syncCursor';
+import {
+    COMPACTION_FILE_COUNT,
+    MAX_SMALL_FILE_RECORD_COUNT,
+    type SyncCursor,
+} from '@/domain/sync/syncCursor';
 import { SyncError } from '@/domain/sync/SyncError';
 import { encodeSyncFiles, MAX_SYNC_FILE_SIZE } from '@/domain/sync/syncFile';
 import { createCloudStore } from './createCloudStore';
@@ -128,6 +132,42 @@ describe('compactFiles', () => {
         await expect(cloudStore.compactFiles(cursor)).rejects.toThrow('differs');
 
         expect(directory.requests).not.toContain('deleteFile');
+    });
+});
+
+describe('with a provider that reports no sizes', () => {
+    function openStoreWithoutSizes() {
+        const { directory, cloudStore } = openPhoneStore();
+        directory.listFiles = async () => Array.from(directory.files.keys(), (name) => ({ name, size: 0 }));
+        return { directory, cloudStore };
+    }
+
+    test.each([
+        [MAX_SMALL_FILE_RECORD_COUNT, 1],
+        [MAX_SMALL_FILE_RECORD_COUNT + 1, COMPACTION_FILE_COUNT],
+    ])('compacting files of %d records leaves %d', async (recordCount, expectedFileCount) => {
+        const { directory, cloudStore } = openStoreWithoutSizes();
+        const ratings = Array.from({ length: recordCount }, (_, index) =>
+            createStarsRating(`Track ${index}`, 3),
+        );
+        for (let index = 0; index < COMPACTION_FILE_COUNT; index++) {
+            await cloudStore.pushRatings(ratings);
+        }
+        const { cursorChange } = await cloudStore.pullRatings([]);
+
+        await cloudStore.compactFiles(cursorChange.addedEntries);
+
+        expect(directory.files.size).toBe(expectedFileCount);
+    });
+
+    test('a file that was still empty is read again', async () => {
+        const { directory, cloudStore } = openStoreWithoutSizes();
+        directory.files.set(BAD_FILE_NAME, '');
+        const { cursorChange } = await cloudStore.pullRatings([]);
+
+        directory.files.set(BAD_FILE_NAME, VALID_TEXT);
+
+        expect((await cloudStore.pullRatings(cursorChange.addedEntries)).ratings.size).toBe(1);
     });
 });
 

@@ -9,7 +9,7 @@ import { encodeSyncFiles, isSyncFileName, type EncodedSyncFile } from '@/domain/
 import { addRequestTimeout } from './addRequestTimeout';
 import type { CloudStore, PullResult } from './CloudStore';
 import { readSyncFiles } from './readSyncFiles';
-import type { SyncDirectory } from './SyncDirectory';
+import type { SyncDirectory, SyncDirectoryEntry } from './SyncDirectory';
 import { verifyDirectoryAccess } from './verifyDirectoryAccess';
 
 async function writeSyncFiles(directory: SyncDirectory, files: EncodedSyncFile[]): Promise<CursorEntry[]> {
@@ -24,7 +24,15 @@ async function writeSyncFiles(directory: SyncDirectory, files: EncodedSyncFile[]
             throw error;
         }
     }
-    return files.map(({ name, size }) => ({ name, size, status: 'valid' }));
+    return files.map(({ name, size, recordCount }) => ({ name, size, recordCount, status: 'valid' }));
+}
+
+/** If the provider reports no sizes, only a read shows whether a malformed file has become complete. */
+function listUnreadFiles(files: SyncDirectoryEntry[], cursor: SyncCursor): SyncDirectoryEntry[] {
+    const hasSizes = files.some(({ size }) => size > 0);
+    const readEntries = cursor.filter(({ status }) => hasSizes || status !== 'malformed');
+    const readSizes = new Map(readEntries.map(({ name, size }) => [name, size]));
+    return files.filter(({ name, size }) => readSizes.get(name) !== size);
 }
 
 async function pullRatings(
@@ -33,12 +41,10 @@ async function pullRatings(
     onProgress?: (fraction: number) => void,
 ): Promise<PullResult> {
     const files = (await directory.listFiles()).filter(({ name }) => isSyncFileName(name));
-    const knownSizes = new Map(since.map(({ name, size }) => [name, size]));
-    const newFiles = files.filter(({ name, size }) => knownSizes.get(name) !== size);
-    const result = await readSyncFiles(directory, newFiles, onProgress);
+    const result = await readSyncFiles(directory, listUnreadFiles(files, since), onProgress);
 
     const listedNames = new Set(files.map(({ name }) => name));
-    const removedNames = [...knownSizes.keys()].filter((name) => !listedNames.has(name));
+    const removedNames = since.map(({ name }) => name).filter((name) => !listedNames.has(name));
     return { ...result, cursorChange: { ...result.cursorChange, removedNames } };
 }
 

@@ -14,7 +14,7 @@ async function readSyncFile(
     { name, size }: SyncDirectoryEntry,
 ): Promise<{ entry: CursorEntry; ratings: Rating[] } | null> {
     if (size > MAX_SYNC_FILE_SIZE) {
-        return { entry: { name, size, status: 'oversized' }, ratings: [] };
+        return { entry: { name, size, recordCount: 0, status: 'oversized' }, ratings: [] };
     }
     const text = await directory.readFile(name);
     if (text === null) {
@@ -23,7 +23,7 @@ async function readSyncFile(
     const { status, ratings } = decodeSyncFile(text);
     // A partial download or a login page differs from the listed size, so the next pull reads the file again.
     const recordedSize = status === 'malformed' ? encodeText(text).length : size;
-    return { entry: { name, size: recordedSize, status }, ratings };
+    return { entry: { name, size: recordedSize, recordCount: ratings.length, status }, ratings };
 }
 
 /** Reads and merges `files`. No file blocks another: it rejects only if the location is unreachable. */

@@ -101,7 +101,12 @@ export const isImportedSoundBank = hasFields<ImportedSoundBank>({
     byteCount: isNumber,
 });
 
-export const isCursorEntry = hasFields<CursorEntry>({ name: isString, size: isNumber, status: isString });
+export const isCursorEntry = hasFields<CursorEntry>({
+    name: isString,
+    size: isNumber,
+    recordCount: isCount,
+    status: isString,
+});
 
 const isDirectoryLocation = hasFields<DirectoryLocation>({
     kind: isOneOf(['directory']),

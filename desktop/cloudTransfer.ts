@@ -31,13 +31,12 @@ export async function pullSnapshot(
     return { ratings, cursor: cursorChange.addedEntries, readErrors };
 }
 
-/** Pushes the records that `snapshot` lacks or holds older, compacts, and resolves with the new cursor. */
+/** Pushes the records that `snapshot` lacks or holds older, and resolves with the new cursor. */
 export async function pushNewerRatings(
     cloudStore: CloudStore,
     ratings: ShardedMap<Rating>,
     snapshot: CloudSnapshot,
 ): Promise<SyncCursor> {
     const newerRatings = listValues(ratings).filter((rating) => isNewerThanIndex(rating, snapshot.ratings));
-    const cursor = applyCursorChange(snapshot.cursor, await cloudStore.pushRatings(newerRatings));
-    return applyCursorChange(cursor, await cloudStore.compactFiles(cursor));
+    return applyCursorChange(snapshot.cursor, await cloudStore.pushRatings(newerRatings));
 }

@@ -5,11 +5,14 @@ import { createFakeNetwork } from '@dev/fakes/createFakeNetwork';
 import { createFakeSyncDirectory } from '@dev/fakes/createFakeSyncDirectory';
 import { createFakeMusicApp } from '@dev/testing/createFakeMusicApp';
 import { createFakeTerminal } from '@dev/testing/desktop';
-import { getCloudStars } from '@dev/testing/sync';
+import { createStarsRating, getCloudStars } from '@dev/testing/sync';
 import { setUpTemporaryDirectories } from '@dev/testing/temporaryDirectories';
 import { createTestTrack } from '@dev/testing/tracks';
 import { INITIAL_UPDATED_AT, type RatingValues } from '@/domain/ratings/rating';
+import { COMPACTION_FILE_COUNT } from '@/domain/sync/syncCursor';
+import { SyncError } from '@/domain/sync/SyncError';
 import { createCloudStore } from '@/services/cloud/createCloudStore';
+import { readState } from './desktopState';
 import { createMusicAppLibrary, type MusicTrack } from './libraries/createMusicAppLibrary';
 import { syncLibrary, type SyncJob } from './syncLibrary';
 
@@ -208,4 +211,37 @@ test('a damaged state file stops the run and names the remedy', async () => {
     writeFileSync(job.statePath, '{"version":1,');
 
     await expect(syncLibrary(job)).rejects.toThrow('Delete it to start again');
+});
+
+describe('a compaction', () => {
+    /** Music has enough small files for a compaction, and the phone has since given the track 5 stars. */
+    async function setUpDueCompaction() {
+        const mac = setUpMac({ rating: 20 });
+        await syncLibrary(mac.job);
+        const cloudStore = createCloudStore(mac.directory, (await readState(mac.job.statePath)).deviceId);
+        while (mac.directory.files.size < COMPACTION_FILE_COUNT) {
+            await cloudStore.pushRatings([createStarsRating('Lichen', 2)]);
+        }
+        mac.rateOnPhone({ stars: 5 });
+        return mac;
+    }
+
+    test('that fails is reported after the library is written', async () => {
+        const { track, job, directory } = await setUpDueCompaction();
+        jest.spyOn(directory, 'deleteFile').mockRejectedValue(new SyncError('refused', '423 Locked'));
+
+        await expect(syncLibrary(job)).rejects.toThrow('423 Locked');
+
+        expect(track.rating).toBe(100);
+    });
+
+    test('leaves the next run no file to read', async () => {
+        const { job, directory } = await setUpDueCompaction();
+        await syncLibrary(job);
+        directory.requests.length = 0;
+
+        await syncLibrary(job);
+
+        expect(directory.requests).toEqual(['listFiles']);
+    });
 });

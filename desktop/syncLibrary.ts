@@ -1,3 +1,5 @@
+import { applyCursorChange } from '@/domain/sync/syncCursor';
+import type { CloudStore } from '@/services/cloud/CloudStore';
 import { createCloudStore } from '@/services/cloud/createCloudStore';
 import type { SyncDirectory } from '@/services/cloud/SyncDirectory';
 import { pullSnapshot, pushNewerRatings } from './cloudTransfer';
@@ -17,20 +19,21 @@ export interface SyncJob {
     terminal: Terminal;
 }
 
-/** Writes `changes`, and stores `state` with the values that the library then has. */
+/** Writes `changes`, then stores and resolves with `state` and the values that the library now has. */
 async function updateLibrary(
     { library, statePath, terminal }: SyncJob,
     state: DesktopState,
     tracks: readonly DesktopTrack[],
     changes: readonly TrackChange[],
-): Promise<void> {
+): Promise<DesktopState> {
     const lastLibraryValues = { ...state.lastLibraryValues };
+    const updatedState = { ...state, lastLibraryValues };
     tracks.forEach(({ id, values }) => (lastLibraryValues[id] = values));
     // If the run is interrupted, a track without a last value cannot echo what was written to it.
     changes.forEach(({ track }) => delete lastLibraryValues[track.id]);
-    await writeState(statePath, { ...state, lastLibraryValues });
+    await writeState(statePath, updatedState);
     if (changes.length === 0) {
-        return;
+        return updatedState;
     }
 
     const failures = await library.writeChanges(changes, (fraction) =>
@@ -42,12 +45,24 @@ async function updateLibrary(
             lastLibraryValues[track.id] = { ...track.values, ...values };
         }
     }
-    await writeState(statePath, { ...state, lastLibraryValues });
+    await writeState(statePath, updatedState);
     printFailures(terminal, "Couldn't change", failures);
     if (failures.length > 0) {
         throw new Error(
             `${failures.length} of ${changes.length} changes failed. The next run tries them again.`,
         );
+    }
+    return updatedState;
+}
+
+async function compactOwnFiles(
+    cloudStore: CloudStore,
+    statePath: string,
+    state: DesktopState,
+): Promise<void> {
+    const change = await cloudStore.compactFiles(state.cursor);
+    if (change.removedNames.length > 0) {
+        await writeState(statePath, { ...state, cursor: applyCursorChange(state.cursor, change) });
     }
 }
 
@@ -73,12 +88,13 @@ export async function syncLibrary(job: SyncJob): Promise<void> {
     if (job.appliesChanges) {
         terminal.showProgress('Sending ratings', 0);
         const cursor = await pushNewerRatings(cloudStore, plan.ratings, snapshot);
-        await updateLibrary(
+        const storedState = await updateLibrary(
             job,
             { ...state, locationId, cursor, ratings: plan.ratings },
             tracks,
             plan.libraryChanges,
         );
+        await compactOwnFiles(cloudStore, job.statePath, storedState);
     }
     if (snapshot.readErrors.length > 0) {
         throw snapshot.readErrors[0];

@@ -1,11 +1,14 @@
 import {
     createStarsEdits,
+    createStarsRating,
     launchSyncedDevice,
     PUSH_DEADLINE_MS,
     rateTrack,
     syncNow,
 } from '@dev/testing/sync';
 import { listValues } from '@/domain/collections/shardedMap';
+import { restoreBackup } from '../backup/restoreBackup';
+import { selectBackup } from '../backup/selectors';
 import { editRatings } from '../ratings/thunks';
 import { settingsChanged } from '../settings/slice';
 import { selectSyncProgress } from '../syncActivity/slice';
@@ -63,4 +66,15 @@ test('a first sync reports progress for each chunk of each phase', async () => {
         /^download 0, download 0\.5, download 1, (merge 0\.\d+, )+merge 1, upload 0, upload 0\.5$/,
     );
     expect(listValues(store.getState().ratings)).toHaveLength(8000);
+});
+
+test('a restore of many chunks lists the location once', async () => {
+    const { store, directory } = await launchSyncedDevice();
+    const ratings = Array.from({ length: 4000 }, (_, index) => createStarsRating(`Track ${index}`, 3));
+
+    store.dispatch(restoreBackup({ ...selectBackup(store.getState(), 0), ratings }));
+    await jest.advanceTimersByTimeAsync(PUSH_DEADLINE_MS);
+
+    expect(selectSyncStatus(store.getState())).toBe('synced');
+    expect(directory.requests.filter((method) => method === 'listFiles')).toHaveLength(1);
 });

@@ -10,6 +10,9 @@ import { selectActiveLocation } from './selectors';
 import { isRestoreAction } from './slice';
 import { SyncEngine } from './SyncEngine';
 
+/** Joins the chunks of a restore into one full merge. */
+const RESTORE_DEBOUNCE_MS = 200;
+
 const hasLocationChanged = matchStateChange(selectActiveLocation);
 
 export function addSyncListeners(startListening: StartListening): void {
@@ -19,10 +22,14 @@ export function addSyncListeners(startListening: StartListening): void {
         // A restore clears the cursor, so a merge that is in progress has to start again.
         predicate: (action, state, previousState) =>
             hasLocationChanged(action, state, previousState) || isRestoreAction(action),
-        effect: (_action, listener) => {
+        effect: async (action, listener) => {
+            listener.cancelActiveListeners();
             engine?.endSession();
             const location = selectActiveLocation(listener.getState());
             engine = location && new SyncEngine(location, listener);
+            if (isRestoreAction(action)) {
+                await listener.delay(RESTORE_DEBOUNCE_MS);
+            }
             engine?.requestSync();
         },
     });

@@ -9,7 +9,7 @@ import { recordQuickRateStep } from './thunks';
 export function addQuickRateListeners(startListening: StartListening): void {
     startListening({
         actionCreator: ratingsChanged,
-        effect: ({ payload: { origin, batchId } }, { dispatch, getState }) => {
+        effect: ({ payload: { origin, batchId } }, { dispatch, getState, getOriginalState }) => {
             const state = getState();
             const track = selectCurrentTrack(state);
             const isFromCompanion = origin === 'widget' || origin === 'watch';
@@ -17,7 +17,7 @@ export function addQuickRateListeners(startListening: StartListening): void {
                 return;
             }
             const stars = selectStars(state, track.ratingKey);
-            if (stars > 0) {
+            if (stars > 0 && stars !== selectStars(getOriginalState(), track.ratingKey)) {
                 dispatch(recordQuickRateStep(track, stars, batchId));
             }
         },

@@ -4,6 +4,9 @@ import { advanceMinutes } from '@dev/testing/schedules';
 import { getStarsByTitle, getTrackByTitle, launchWithSongs } from '@dev/testing/tracks';
 import type { RemoteCommand } from '@/services/player/Player';
 import { selectCompanionTrack } from '../companion/selectors';
+import { selectNotice } from '../notice/slice';
+import { playTracks } from '../queue/thunks';
+import { editRatings } from '../ratings/thunks';
 import { selectSleepTimerSetting } from '../sleepTimer/selectors';
 import { setSleepTimer } from '../sleepTimer/thunks';
 import { selectAllTracks } from '../tracks/selectors';
@@ -35,6 +38,17 @@ describe('stars from the watch', () => {
         await rateOnWatch('Canopy', 4);
 
         expect(player.state.currentItem?.title).toBe('Lichen');
+    });
+
+    test('for another track do not end an excerpt that sync has rated', async () => {
+        const { store, player, rateOnWatch } = await launchQuickRate();
+        store.dispatch(
+            editRatings([{ target: getTrackByTitle(store, 'Canopy'), values: { stars: 2 } }], 'sync'),
+        );
+
+        await rateOnWatch('Lichen', 4);
+
+        expect(player.state.currentItem?.title).toBe('Canopy');
     });
 
     test('are reverted by Undo', async () => {
@@ -73,4 +87,16 @@ test('the end of an excerpt leaves an "end of track" sleep timer running', async
     await advanceMinutes(3);
 
     expect(selectSleepTimerSetting(store.getState())).toBe('endOfTrack');
+});
+
+test('Undo leaves the music of a schedule that has replaced the excerpts', async () => {
+    const { store, player, rateOnWatch } = await launchQuickRate();
+    await rateOnWatch('Canopy', 4);
+    store.dispatch(playTracks([getTrackByTitle(store, 'Lichen')], { sourceName: 'Sunrise' }));
+
+    store.dispatch(undoQuickRateStep());
+    await jest.advanceTimersByTimeAsync(SETTLE_MS);
+
+    expect(player.state).toMatchObject({ isPlaying: true, currentItem: { title: 'Lichen' } });
+    expect(selectNotice(store.getState())).toBeNull();
 });

@@ -81,15 +81,19 @@ export function completeQuickRateStep(track: Track, stars: number): AppThunk {
     };
 }
 
-/** Reverts the last step and plays its track again. */
+/** Reverts the last step and plays its track again, unless other music has replaced the excerpts. */
 export function undoQuickRateStep(): AppThunk {
     return (dispatch, getState) => {
         const { quickRate, queue } = getState();
         const step = quickRate.steps[quickRate.steps.length - 1];
-        if (step) {
-            dispatch(revertHistoryEntry(step.historyEntryId));
-            dispatch(stepUndone());
-            dispatch(cueTrack(queue.trackIds.indexOf(step.trackId)));
+        if (!step) {
+            return;
+        }
+        dispatch(revertHistoryEntry(step.historyEntryId));
+        dispatch(stepUndone());
+        const queueIndex = queue.trackIds.indexOf(step.trackId);
+        if (queue.playsExcerpts && queueIndex !== -1) {
+            dispatch(cueTrack(queueIndex));
         }
     };
 }

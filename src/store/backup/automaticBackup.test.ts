@@ -1,4 +1,4 @@
-import { editSampleBackup, encodeBackupFile, SAMPLE_BACKUP } from '@dev/testing/backups';
+import { editSampleBackup, encodeBackupFile, SAMPLE_BACKUP, settleTask } from '@dev/testing/backups';
 import { createTestDevice, SETTLE_MS, type TestDevice } from '@dev/testing/createTestDevice';
 import { importFiles } from '@dev/testing/importFiles';
 import { saveTestSchedule } from '@dev/testing/schedules';
@@ -8,9 +8,10 @@ import { listValues } from '@/domain/collections/shardedMap';
 import { createReadableFile } from '@/domain/files/readableFile';
 import { createTrackTarget } from '@/domain/schedules/scheduleTarget';
 import type { AppStore } from '../createStore';
+import { addPlaylistTracks, createPlaylist } from '../playlists/thunks';
 import { setStars } from '../ratings/tapThunks';
 import { selectSchedules } from '../schedules/slice';
-import { getBackupPath } from './automaticBackups';
+import { getBackupPath, readAutomaticBackup } from './automaticBackups';
 
 const TITLES = ['Canopy', 'Lichen'];
 
@@ -75,6 +76,22 @@ describe('writing', () => {
         await device.launchApp();
         await leaveAndReturn(device);
         expect(services.fileSystem.listAllPaths()).toEqual([getBackupPath(1)]);
+    });
+
+    test('a backup from a launch whose scan failed is written again with its track references', async () => {
+        const { device, services, store } = await launchWithSongs(TITLES);
+        const playlistId = store.dispatch(createPlaylist('Sunrise'));
+        store.dispatch(addPlaylistTracks(playlistId, [getTrackByTitle(store, 'Canopy')]));
+        await jest.advanceTimersByTimeAsync(SETTLE_MS);
+
+        for (const scanMode of ['failing', 'normal'] as const) {
+            services.musicLibrary.modes.scans = scanMode;
+            await device.launchApp();
+            await leaveAndReturn(device);
+        }
+
+        const backup = await settleTask(readAutomaticBackup(services.fileSystem, services.logger));
+        expect(backup?.trackReferences).toMatchObject([{ title: 'Canopy' }]);
     });
 
     test('a full disk leaves the earlier backup and no partial file', async () => {

@@ -1,5 +1,5 @@
 import { t } from '@/i18n';
-import { selectIsLibrarySettled } from '../library/selectors';
+import { selectIsScanIncomplete } from '../library/selectors';
 import { noticeShown } from '../notice/slice';
 import { backupWritten, recoveryEnded } from '../recovery/slice';
 import { flushStorage } from '../storage/thunks';
@@ -35,8 +35,8 @@ export function updateAutomaticBackup(): AppThunk<Promise<void>> {
         }
         const createdAt = Date.now();
         await addAutomaticBackup(fileSystem, selectBackup(state, createdAt));
-        // A backup from before the end of the scan lacks its track references.
-        const isStale = hasBackupContentChanged(getState(), state) || !selectIsLibrarySettled(state);
+        // A backup from before a successful scan lacks its track references.
+        const isStale = hasBackupContentChanged(getState(), state) || selectIsScanIncomplete(state);
         dispatch(backupWritten({ createdAt, isStale }));
         await dispatch(flushStorage());
     };

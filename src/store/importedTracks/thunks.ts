@@ -1,7 +1,7 @@
 import { getEntry } from '@/domain/collections/shardedMap';
 import { renameTrack, type Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
-import { selectLibraryStatus } from '../library/selectors';
+import { selectIsScanIncomplete } from '../library/selectors';
 import { trackLyricsDeleted } from '../lyrics/slice';
 import { noticeShown } from '../notice/slice';
 import { deleteRating } from '../ratings/thunks';
@@ -22,11 +22,8 @@ export function renameImportedTrack(trackId: string, title: string): AppThunk {
 
 /** Until a scan succeeds, the library may hold a song with any key. */
 function selectMayBeShared(state: RootState, ratingKey: string): boolean {
-    const status = selectLibraryStatus(state);
     return (
-        status === 'scanning' ||
-        status === 'failed' ||
-        selectAllTracks(state).some((track) => track.ratingKey === ratingKey)
+        selectIsScanIncomplete(state) || selectAllTracks(state).some((track) => track.ratingKey === ratingKey)
     );
 }
 

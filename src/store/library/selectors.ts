@@ -10,6 +10,11 @@ export function selectIsLibrarySettled(state: RootState): boolean {
     return state.library.status !== 'scanning';
 }
 
+/** Tells whether the system library may have readable tracks that the state lacks. */
+export function selectIsScanIncomplete(state: RootState): boolean {
+    return state.library.status === 'scanning' || state.library.status === 'failed';
+}
+
 export function selectLibraryTrack(state: RootState, trackId: string): Track | undefined {
     return state.library.tracksById.get(trackId);
 }

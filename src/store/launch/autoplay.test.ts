@@ -82,3 +82,12 @@ test('returning to the foreground does not autoplay', async () => {
 
     expect(player.state.isPlaying).toBe(false);
 });
+
+test('autoplay starts although the launch notification cannot be read', async () => {
+    const { device, player, notifications } = await createUsedDevice('resume');
+    jest.spyOn(notifications, 'getLaunchOccurrence').mockRejectedValue(new Error('No activity'));
+
+    await device.launchApp();
+
+    expect(player.state.isPlaying).toBe(true);
+});

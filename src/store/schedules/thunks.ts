@@ -76,8 +76,11 @@ export function handleNotificationEvent(event: NotificationEvent): AppThunk {
 
 /** Plays the schedule whose notification opened the app. Resolves with whether one did. */
 export function playLaunchSchedule(): AppThunk<Promise<boolean>> {
-    return async (dispatch, _getState, { notifications }) => {
-        const occurrence = await notifications.getLaunchOccurrence();
+    return async (dispatch, _getState, { notifications, logger }) => {
+        const occurrence = await notifications.getLaunchOccurrence().catch((error) => {
+            logger.warn('Reading the launch notification failed', error);
+            return null;
+        });
         if (occurrence) {
             dispatch(occurrenceRequested(occurrence));
         }

@@ -70,9 +70,9 @@ export function addWatchListeners(startListening: StartListening): void {
             const state = getState();
             // The comparison visits every file on the watch, so it waits until a rating tap is drawn.
             await delay(0);
-            for (const track of listChangedWatchTracks(previousState, state)) {
-                await extra.watch.updateTrack(track);
-            }
+            const changedTracks = listChangedWatchTracks(previousState, state);
+            // All updates start at once, so none is sent after that of a later change.
+            await Promise.all(changedTracks.map((track) => extra.watch.updateTrack(track)));
         },
     });
 }

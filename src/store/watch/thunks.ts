@@ -54,9 +54,11 @@ export function startTransfer(track: Track, signal: AbortSignal): AppThunk<Promi
 }
 
 export function cancelTransfer(trackId: string): AppThunk<Promise<void>> {
-    return async (dispatch, _getState, { watch }) => {
-        // In this order, a progress report that was already on its way cannot bring the operation back.
-        await watch.cancelTransfer(trackId);
+    return async (dispatch, _getState, { watch, logger }) => {
+        // In this order, a progress report that is already in transit cannot restore the operation.
+        await watch
+            .cancelTransfer(trackId)
+            .catch((error) => logger.warn(`Cancelling the transfer of track ${trackId} failed`, error));
         dispatch(operationCancelled(trackId));
     };
 }

@@ -7,7 +7,7 @@ import type { AppStore } from '../createStore';
 import { importedTracksStored } from '../importedTracks/slice';
 import { deleteImportedTrack } from '../importedTracks/thunks';
 import { selectIsPlaying } from '../playback/slice';
-import { setStars } from '../ratings/tapThunks';
+import { rateBatch, setStars } from '../ratings/tapThunks';
 import { selectIsOnWatch } from '../watchFiles/slice';
 import { selectWatchOperation, transferRequested } from './slice';
 import { cancelTransfer } from './thunks';
@@ -148,6 +148,25 @@ describe('a file on the watch', () => {
         await advanceTime();
 
         expect(watch.storedFiles.size).toBe(0);
+    });
+
+    test('is removed on deletion although cancelling a transfer fails', async () => {
+        jest.spyOn(watch, 'cancelTransfer').mockRejectedValue(new Error('The session is not activated'));
+
+        store.dispatch(deleteImportedTrack(SONG));
+        await advanceTime();
+
+        expect(watch.storedFiles.size).toBe(0);
+    });
+
+    test('follows a batch rating although the update of another file fails', async () => {
+        await storeOnWatch(FLAC_SONG);
+        jest.spyOn(watch, 'updateTrack').mockRejectedValueOnce(new Error('The payload is too large'));
+
+        store.dispatch(rateBatch([SONG, FLAC_SONG], { stars: 5 }, 'Rated'));
+        await advanceTime();
+
+        expect(watch.storedFiles.get(FLAC_SONG.id)?.track.stars).toBe(5);
     });
 
     test('loses onWatch when it is removed there', async () => {

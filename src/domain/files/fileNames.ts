@@ -10,7 +10,7 @@ export function getBaseName(fileName: string): string {
     return fileName.normalize('NFC').replace(EXTENSION, '');
 }
 
-/** `extension` is in lower case and includes the dot. */
+/** `extension` is in lower case, without the dot. */
 export function hasExtension(fileName: string, extension: string): boolean {
-    return fileName.toLowerCase().endsWith(extension);
+    return fileName.toLowerCase().endsWith(`.${extension}`);
 }

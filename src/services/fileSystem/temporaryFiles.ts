@@ -1,4 +1,3 @@
-import type { ReadableFile } from '@/domain/files/readableFile';
 import { createId } from '@/domain/ids/createId';
 import { TEMPORARY_DIRECTORY, type ExternalFile, type FileSystem } from './FileSystem';
 
@@ -14,18 +13,6 @@ export async function withTemporaryPath<Result>(
         // A failed deletion must not hide the result of `task`. The next launch deletes the file.
         await fileSystem.deleteFile(path).catch(() => undefined);
     }
-}
-
-/** Calls `read` with a temporary copy of `file`. */
-export function readExternalFile<Result>(
-    fileSystem: FileSystem,
-    file: ExternalFile,
-    read: (copy: ReadableFile) => Promise<Result>,
-): Promise<Result> {
-    return withTemporaryPath(fileSystem, async (path) => {
-        await fileSystem.copyExternalFile(file, path);
-        return read({ ...(await fileSystem.openFile(path)), name: file.name });
-    });
 }
 
 /** Creates the file at `path` whole or not at all. */

@@ -6,8 +6,9 @@ import type { FileChunk, ProgressOptions } from '@/domain/files/fileChunks';
 import { encodeRatingsCsv } from '@/domain/ratingsFile/encodeRatingsCsv';
 import { t } from '@/i18n';
 import { TEMPORARY_DIRECTORY } from '@/services/fileSystem/FileSystem';
-import { readExternalFile, withTemporaryPath } from '@/services/fileSystem/temporaryFiles';
+import { withTemporaryPath } from '@/services/fileSystem/temporaryFiles';
 import type { SharedFile } from '@/services/shareSheet/ShareSheet';
+import { pickFiles, readExternalFile } from '../externalFiles/thunks';
 import type { AppThunk } from '../types';
 import { selectBackup, selectExportedRatings } from './selectors';
 import { writeChunks } from './writeChunks';
@@ -55,16 +56,11 @@ export function exportBackup(options?: ProgressOptions): AppThunk<Promise<void>>
 
 /** Reads the backup that the user picks, without restoring it. Resolves with `null` if none is picked. */
 export function pickBackup(options?: ProgressOptions): AppThunk<Promise<Backup | null>> {
-    return async (_dispatch, _getState, { documentPicker, fileSystem }) => {
-        const [file] = await documentPicker.pickFiles({ allowsMultiple: false });
+    return async (dispatch) => {
+        const [file] = await dispatch(pickFiles());
         if (!file) {
             return null;
         }
-        try {
-            assertBackupSize(file.size ?? 0);
-            return await readExternalFile(fileSystem, file, (copy) => readBackup(copy, options));
-        } finally {
-            await fileSystem.releaseExternalFile(file);
-        }
+        return dispatch(readExternalFile(file, assertBackupSize, (copy) => readBackup(copy, options)));
     };
 }

@@ -127,7 +127,18 @@ describe('audio files', () => {
         expect(listTitles(store)).toEqual([]);
     });
 
-    test('cancelling spares the files that are picked afterwards', async () => {
+    test('a file named Starling from another app is imported', async () => {
+        const { device, store } = await launchWithFiles();
+
+        store.dispatch(
+            externalFileOpened(createExternalFile(device, copyFixture('no_tags.mp3', 'Starling'))),
+        );
+        await waitForImport(store);
+
+        expect(listTitles(store)).toEqual(['Starling']);
+    });
+
+    test('cancelling does not affect the files that are picked afterwards', async () => {
         const { device, store } = await launchWithFiles();
         store.dispatch(filesQueued([createExternalFile(device, 'audio/rating_0.flac')]));
 

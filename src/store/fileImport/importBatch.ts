@@ -4,6 +4,7 @@ import type { ImportedTrack } from '@/domain/files/importedTrack';
 import { getImportRefusal } from '@/domain/files/importRefusal';
 import { createLrcMatcher } from '@/domain/lyrics/createLrcMatcher';
 import type { ExternalFile } from '@/services/fileSystem/FileSystem';
+import { releaseExternalFile } from '../externalFiles/thunks';
 import { lyricsAttached, type AttachedLyrics } from '../lyrics/slice';
 import { readExternalLrcFile } from '../lyrics/thunks';
 import { flushStorage } from '../storage/thunks';
@@ -22,7 +23,7 @@ interface FileImporter {
 
 /** Imports `files` in order and reports the progress. A file that fails becomes an error row. */
 function processFiles(files: readonly ExternalFile[], importer: FileImporter): AppThunk<Promise<void>> {
-    return async (dispatch, getState, { fileSystem, logger }) => {
+    return async (dispatch, getState, { logger }) => {
         const unreadableFiles: UnreadableFile[] = [];
 
         function recordFailure(file: ExternalFile, error: unknown): ImportOutcome {
@@ -35,9 +36,7 @@ function processFiles(files: readonly ExternalFile[], importer: FileImporter): A
             const outcome = selectIsImportCancelled(getState())
                 ? 'cancelled'
                 : await importer.importFile(file).catch((error) => recordFailure(file, error));
-            await fileSystem
-                .releaseExternalFile(file)
-                .catch((error) => logger.warn('Releasing a picked file failed', error));
+            await dispatch(releaseExternalFile(file));
             if (index === files.length - 1) {
                 const attemptedNames = files.map(({ name }) => name);
                 importer.storeResults();
@@ -99,8 +98,8 @@ function attachLrcFiles(
 /** Imports one pick. Its .lrc files come last, so that they can pair with its audio. */
 export function importBatch(files: readonly ExternalFile[]): AppThunk<Promise<void>> {
     return async (dispatch) => {
-        const lrcFiles = files.filter(({ name }) => hasExtension(name, '.lrc'));
-        const audioFiles = files.filter(({ name }) => !hasExtension(name, '.lrc'));
+        const lrcFiles = files.filter(({ name }) => hasExtension(name, 'lrc'));
+        const audioFiles = files.filter(({ name }) => !hasExtension(name, 'lrc'));
         const pickedTracks = await dispatch(importAudioFiles(audioFiles));
         if (lrcFiles.length > 0) {
             await dispatch(attachLrcFiles(lrcFiles, pickedTracks));

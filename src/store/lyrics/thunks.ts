@@ -2,7 +2,7 @@ import { assertLrcFileSize, getImportRefusal } from '@/domain/files/importRefusa
 import { readLrcText } from '@/domain/lyrics/readLrcText';
 import { t } from '@/i18n';
 import type { ExternalFile } from '@/services/fileSystem/FileSystem';
-import { readExternalFile } from '@/services/fileSystem/temporaryFiles';
+import { pickFiles, readExternalFile } from '../externalFiles/thunks';
 import { noticeShown } from '../notice/slice';
 import { flushStorage } from '../storage/thunks';
 import type { AppThunk } from '../types';
@@ -10,22 +10,20 @@ import { lyricsAttached } from './slice';
 
 /** Resolves with the text of `file`. Rejects with `ImportRefusedError` if it holds no readable lyrics. */
 export function readExternalLrcFile(file: ExternalFile): AppThunk<Promise<string>> {
-    return async (_dispatch, _getState, { fileSystem }) => {
-        assertLrcFileSize(file.size ?? 0);
-        return readExternalFile(fileSystem, file, readLrcText);
-    };
+    return readExternalFile(file, assertLrcFileSize, readLrcText);
 }
 
 /** Opens the system picker, and attaches the picked file to the track `trackId`, whatever its name. */
 export function pickLrcFile(trackId: string): AppThunk<Promise<void>> {
-    return async (dispatch, _getState, { documentPicker, logger }) => {
+    return async (dispatch, _getState, { logger }) => {
+        const [file] = await dispatch(pickFiles());
+        if (!file) {
+            return;
+        }
         try {
-            const [file] = await documentPicker.pickFiles({ allowsMultiple: false });
-            if (file) {
-                const text = await dispatch(readExternalLrcFile(file));
-                dispatch(lyricsAttached([{ trackId, text }]));
-                await dispatch(flushStorage());
-            }
+            const text = await dispatch(readExternalLrcFile(file));
+            dispatch(lyricsAttached([{ trackId, text }]));
+            await dispatch(flushStorage());
         } catch (error) {
             logger.warn(`Attaching an .lrc file to track ${trackId} failed`, error);
             dispatch(noticeShown(t(`files.refusal.${getImportRefusal(error)}`)));

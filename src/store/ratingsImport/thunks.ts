@@ -5,7 +5,7 @@ import { assertRatingsFileSize, hasRatingValue, RatingsFileError } from '@/domai
 import { readRatingsFile } from '@/domain/ratingsFile/readRatingsFile';
 import { t } from '@/i18n';
 import type { ExternalFile } from '@/services/fileSystem/FileSystem';
-import { readExternalFile } from '@/services/fileSystem/temporaryFiles';
+import { pickFiles, readExternalFile } from '../externalFiles/thunks';
 import { revertHistoryEntry } from '../history/thunks';
 import { noticeShown } from '../notice/slice';
 import { changeRatingsInChunks } from '../ratings/changeRatingsInChunks';
@@ -23,14 +23,15 @@ function selectIsTaskActive({ ratingsImport }: RootState, taskId: string): boole
 
 /** Resolves with the state that follows `reading`. */
 function createPreview(file: ExternalFile, taskId: string): AppThunk<Promise<RatingsImportState>> {
-    return async (dispatch, getState, { fileSystem, logger }) => {
+    return async (dispatch, getState, { logger }) => {
         const isCancelled = () => !selectIsTaskActive(getState(), taskId);
         const onProgress = (fraction: number) =>
             dispatch(ratingsImportChanged({ status: 'reading', taskId, fraction }));
         try {
-            assertRatingsFileSize(file.size ?? 0);
-            const fileTracks = await readExternalFile(fileSystem, file, (copy) =>
-                readRatingsFile(copy, { onProgress, isCancelled }),
+            const fileTracks = await dispatch(
+                readExternalFile(file, assertRatingsFileSize, (copy) =>
+                    readRatingsFile(copy, { onProgress, isCancelled }),
+                ),
             );
             if (!fileTracks.some(hasRatingValue)) {
                 return { status: 'failed', failure: { reason: 'noRatings' } };
@@ -53,22 +54,16 @@ function createPreview(file: ExternalFile, taskId: string): AppThunk<Promise<Rat
 
 /** Reads the file that the user picks, and shows what importing it would do. No rating changes. */
 export function previewRatingsImport(): AppThunk<Promise<void>> {
-    return async (dispatch, getState, { documentPicker, fileSystem, logger }) => {
-        try {
-            const [file] = await documentPicker.pickFiles({ allowsMultiple: false });
-            if (!file) {
-                return;
-            }
-            const taskId = createId();
-            dispatch(ratingsImportChanged({ status: 'reading', taskId, fraction: 0 }));
-            const nextState = await dispatch(createPreview(file, taskId));
-            if (selectIsTaskActive(getState(), taskId)) {
-                dispatch(ratingsImportChanged(nextState));
-            }
-            await fileSystem.releaseExternalFile(file);
-        } catch (error) {
-            logger.warn('Picking a ratings file failed', error);
-            dispatch(noticeShown(t('app.openFileFailed')));
+    return async (dispatch, getState) => {
+        const [file] = await dispatch(pickFiles());
+        if (!file) {
+            return;
+        }
+        const taskId = createId();
+        dispatch(ratingsImportChanged({ status: 'reading', taskId, fraction: 0 }));
+        const nextState = await dispatch(createPreview(file, taskId));
+        if (selectIsTaskActive(getState(), taskId)) {
+            dispatch(ratingsImportChanged(nextState));
         }
     };
 }

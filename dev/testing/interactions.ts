@@ -23,7 +23,7 @@ export async function typeText(label: string | RegExp, text: string): Promise<vo
 
 /** Finds the stars of the track `title`. Where a row and the mini player both show them, the row's. */
 export function getStarControl(title: string): TestElement {
-    return screen.getAllByRole('slider', { name: `Rating for ${title}` })[0] as TestElement;
+    return screen.getAllByRole('adjustable', { name: `Rating for ${title}` })[0] as TestElement;
 }
 
 export function pressStar(title: string, position: number): Promise<void> {
@@ -35,7 +35,9 @@ export async function choosePickerOption(label: string, optionLabel: string): Pr
     if (Platform.OS === 'ios') {
         await pressButton(label);
     }
-    const picker = screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.accessibilityLabel === label);
+    const picker = screen
+        .UNSAFE_getAllByType(Picker)
+        .find(({ props }) => (props.prompt ?? props.accessibilityLabel) === label);
     const items: ReactElement<{ label: string; value: string }>[] = picker?.props.children ?? [];
     const item = items.find(({ props }) => props.label === optionLabel);
     if (!picker || !item) {

@@ -30,7 +30,7 @@ export function openTab(tabName: string): Promise<void> {
 export function getRowTitles(): string[] {
     const list = screen.getByTestId('track-list');
     const renderedLabels = within(list)
-        .getAllByRole('slider')
+        .getAllByRole('adjustable')
         .map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
     // FlashList recycles rows, so their order in the tree is not their order on the screen.
     let owner = list;
@@ -41,9 +41,13 @@ export function getRowTitles(): string[] {
     return titles.filter((title) => renderedLabels.includes(`Rating for ${title}`));
 }
 
-export async function chooseTrackAction(title: string, actionTitle: string): Promise<void> {
+export async function openTrackActions(title: string): Promise<void> {
     fireEvent(screen.getByRole('button', { name: title }), 'longPress');
     await advanceTime();
+}
+
+export async function chooseTrackAction(title: string, actionTitle: string): Promise<void> {
+    await openTrackActions(title);
     await pressButton(actionTitle);
 }
 

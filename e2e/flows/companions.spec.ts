@@ -1,3 +1,4 @@
+import { LONG_PRESS } from '../support/library';
 import { expect, test } from '../support/test';
 
 test('a rating event from the widget shows on Now Playing', async ({ app }) => {
@@ -14,7 +15,7 @@ test('a file reaches the watch', async ({ app }) => {
     await app.openApp();
     await app.tapButton('Files');
 
-    await app.getButton('Tailwind').click({ delay: 900 });
+    await app.getButton('Tailwind').click(LONG_PRESS);
     await app.tapButton('Send to watch');
     await app.phone.getByText('Waiting…').waitFor();
     await app.panel.getByRole('button', { name: 'Complete transfers' }).click();

@@ -64,7 +64,8 @@ export function PickerTrigger<Value extends string>({
         <View>
             <View aria-hidden>{children}</View>
             <Picker
-                accessibilityLabel={choice.label}
+                // The picker has no accessibility value, and its label replaces its text for TalkBack.
+                accessibilityLabel={`${choice.label}, ${getSelectedLabel(choice)}`}
                 prompt={choice.label}
                 selectedValue={choice.value}
                 onValueChange={(newValue) => choice.onChange(newValue)}

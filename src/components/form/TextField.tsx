@@ -1,10 +1,13 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { fonts, radii } from '@/theme';
 import { Column } from '../Layout';
 import { useIsInSheet } from '../sheets/SheetProvider';
-import { Caption, StrongCaption } from '../Typography';
+import { StrongCaption } from '../Typography';
+import { FieldError } from './FieldError';
+
+const SELECTION_ALPHA_HEX = '66';
 
 /** A bare text input in the app's font and colors. Inside a sheet, it lifts the sheet above the keyboard. */
 export function Input({ style, ...props }: TextInputProps) {
@@ -14,7 +17,10 @@ export function Input({ style, ...props }: TextInputProps) {
         <NativeInput
             keyboardAppearance={isDark ? 'dark' : 'light'}
             placeholderTextColor={colors.secondaryText}
-            selectionColor={colors.star}
+            cursorColor={colors.star}
+            selectionHandleColor={colors.star}
+            // iOS makes the highlight translucent by itself. On Android an opaque one hides white text.
+            selectionColor={Platform.OS === 'android' ? colors.star + SELECTION_ALPHA_HEX : colors.star}
             {...props}
             style={[
                 {
@@ -52,11 +58,7 @@ export function TextField({ label, error, style, ...props }: TextFieldProps) {
         <Column $gap={6}>
             <StrongCaption aria-hidden>{label}</StrongCaption>
             <Input aria-label={label} {...props} style={[fieldStyle, style]} />
-            {error !== undefined && (
-                <Caption role="alert" $color="danger">
-                    {error}
-                </Caption>
-            )}
+            {error !== undefined && <FieldError message={error} />}
         </Column>
     );
 }

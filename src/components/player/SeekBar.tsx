@@ -1,15 +1,15 @@
 import { useMemo, useState } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { t } from '@/i18n';
 import { formatDuration } from '@/i18n/format';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectPositionMs } from '@/store/playback/slice';
 import { seekBy, seekTo } from '@/store/playback/thunks';
+import { getAdjustableProps } from '../accessibility/getAdjustableProps';
 import { CaptionedProgress } from './CaptionedProgress';
 
 const ADJUST_STEP_MS = 10_000;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Shows and sets the position in the current track. */
 export function SeekBar({ durationMs }: { durationMs: number }) {
@@ -19,33 +19,35 @@ export function SeekBar({ durationMs }: { durationMs: number }) {
     const [width, setWidth] = useState(1);
     const positionMs = draggedPositionMs ?? playbackPositionMs;
 
-    const dragGesture = useMemo(() => {
+    const seekGesture = useMemo(() => {
         const getPositionMs = (x: number) => Math.min(1, Math.max(0, x / width)) * durationMs;
+        // `onEnd` also runs for a cancelled gesture, such as one that the system's back swipe takes over.
+        const seekIfCompleted = ({ x }: { x: number }, isCompleted: boolean) => {
+            if (isCompleted) {
+                dispatch(seekTo(getPositionMs(x)));
+            }
+        };
         const drag = Gesture.Pan()
+            .withTestId('seek-drag')
             .runOnJS(true)
             .minDistance(2)
             .onUpdate(({ x }) => setDraggedPositionMs(getPositionMs(x)))
-            .onEnd(({ x }) => dispatch(seekTo(getPositionMs(x))))
+            .onEnd(seekIfCompleted)
             .onFinalize(() => setDraggedPositionMs(null));
-        const tap = Gesture.Tap()
-            .runOnJS(true)
-            .onEnd(({ x }) => dispatch(seekTo(getPositionMs(x))));
+        const tap = Gesture.Tap().runOnJS(true).onEnd(seekIfCompleted);
         return Gesture.Race(drag, tap);
     }, [dispatch, durationMs, width]);
 
-    function adjustPosition({ nativeEvent }: AccessibilityActionEvent) {
-        dispatch(seekBy(nativeEvent.actionName === 'increment' ? ADJUST_STEP_MS : -ADJUST_STEP_MS));
-    }
+    const accessibilityProps = getAdjustableProps({
+        label: t('player.position'),
+        valueText: formatDuration(positionMs),
+        onAdjust: (step) => dispatch(seekBy(step * ADJUST_STEP_MS)),
+    });
 
     return (
-        <GestureDetector gesture={dragGesture}>
+        <GestureDetector gesture={seekGesture}>
             <View
-                accessible
-                role="slider"
-                aria-label={t('player.position')}
-                aria-valuetext={formatDuration(positionMs)}
-                accessibilityActions={ADJUST_ACTIONS}
-                onAccessibilityAction={adjustPosition}
+                {...accessibilityProps}
                 onLayout={({ nativeEvent }) => setWidth(Math.max(1, nativeEvent.layout.width))}
             >
                 <CaptionedProgress

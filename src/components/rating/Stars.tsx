@@ -1,8 +1,8 @@
 import Star from 'lucide-react-native/icons/star';
-import type { AccessibilityActionEvent } from 'react-native';
 import styled from 'styled-components/native';
 import { MAX_STARS } from '@/domain/ratings/rating';
 import { t } from '@/i18n';
+import { getAdjustableProps } from '../accessibility/getAdjustableProps';
 import { Icon, type IconProps } from '../Icon';
 import { Row } from '../Layout';
 import { RatingButton, type RatingSize } from './RatingButton';
@@ -19,7 +19,6 @@ interface StarInputProps {
 
 const STAR_POSITIONS = [1, 2, 3, 4, 5];
 const ICON_SIZES: Record<RatingSize, number> = { large: 37, row: 17 };
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 const Group = styled(Row)<{ $size: RatingSize }>`
     align-self: stretch;
@@ -38,21 +37,14 @@ function getStarIconProps(isFilled: boolean, size: number): IconProps {
 
 /** Five tappable stars. Screen readers get them as one adjustable control. */
 export function StarInput({ label, stars, size, onTap, onAdjust }: StarInputProps) {
-    function adjustStars({ nativeEvent }: AccessibilityActionEvent) {
-        const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-        onAdjust(Math.min(MAX_STARS, Math.max(0, stars + step)));
-    }
+    const accessibilityProps = getAdjustableProps({
+        label,
+        valueText: t('rating.value', { count: stars }),
+        onAdjust: (step) => onAdjust(Math.min(MAX_STARS, Math.max(0, stars + step))),
+    });
 
     return (
-        <Group
-            $size={size}
-            accessible
-            role="slider"
-            aria-label={label}
-            aria-valuetext={t('rating.value', { count: stars })}
-            accessibilityActions={ADJUST_ACTIONS}
-            onAccessibilityAction={adjustStars}
-        >
+        <Group $size={size} {...accessibilityProps}>
             {STAR_POSITIONS.map((position) => (
                 <RatingButton
                     key={position}

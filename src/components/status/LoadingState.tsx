@@ -12,9 +12,11 @@ const Container = styled(Fill)`
 export function LoadingState({ message }: { message: string }) {
     const { colors } = useTheme();
     return (
-        <Container $gap={12} aria-live="polite">
+        <Container $gap={12}>
             <ActivityIndicator color={colors.secondaryText} />
-            <Caption $isCentered>{message}</Caption>
+            <Caption $isCentered accessibilityLiveRegion="polite">
+                {message}
+            </Caption>
         </Container>
     );
 }

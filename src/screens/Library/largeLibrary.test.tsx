@@ -1,15 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { generateSongs } from '@dev/demo/generateSongs';
-import { pressButton, pressStar } from '@dev/testing/interactions';
+import { pressButton, pressStar, type TestElement } from '@dev/testing/interactions';
 import { openTab, renderLibrary } from '@dev/testing/library';
 import { advanceTime } from '@dev/testing/renderApp';
 
-type TestElement = ReturnType<typeof screen.getByTestId>;
-
 const FIRST_TITLE = 'Aardvark';
 const SONGS = [{ title: FIRST_TITLE, addedAt: Date.now() + 60_000 }, ...generateSongs(49_999, 1)];
-
-jest.setTimeout(180_000);
 
 /** Returns the accessibility label of the nearest control around `element`. */
 function getControlLabel(element: TestElement): string {

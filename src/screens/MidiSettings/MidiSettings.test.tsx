@@ -107,7 +107,7 @@ describe('Now Playing, while a MIDI track is rendered', () => {
 
         await runEvent(resumeRenders);
 
-        expect(screen.getByRole('slider', { name: 'Playback position' })).toBeOnTheScreen();
+        expect(screen.getByRole('adjustable', { name: 'Playback position' })).toBeOnTheScreen();
     });
 
     test('the track can be rated', async () => {

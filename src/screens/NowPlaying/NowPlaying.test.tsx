@@ -79,13 +79,20 @@ describe('the rating bar', () => {
         expect(getStarControl('Canopy')).toHaveAccessibilityValue({ text: '1 star' });
     });
 
-    test('the heart toggles', async () => {
+    test('a tap sets the heart', async () => {
         await renderPlayingApp();
 
         await pressButton('Love Canopy', 'checkbox');
+
         expect(screen.getByRole('checkbox', { name: 'Love Canopy' })).toBeChecked();
+    });
+
+    test('a second tap clears the heart', async () => {
+        await renderPlayingApp();
+        await pressButton('Love Canopy', 'checkbox');
 
         await pressButton('Love Canopy', 'checkbox');
+
         expect(screen.getByRole('checkbox', { name: 'Love Canopy' })).not.toBeChecked();
     });
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { pressButton, pressStar } from '@dev/testing/interactions';
 import { advanceTime, createTestPhone, renderApp, runEvent } from '@dev/testing/renderApp';
 import { getStarsByTitle, getTrackByTitle, playAllTracks } from '@dev/testing/tracks';
@@ -68,6 +69,14 @@ test('Skip advances without rating', async () => {
 
     expect(player.state.currentItem?.title).toBe('Lichen');
     expect(getStarsByTitle(store, 'Canopy')).toBe(0);
+});
+
+test('a screen reader speaks the next track', async () => {
+    await openQuickRate();
+
+    await pressButton('Skip');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Lichen, Test Artist');
 });
 
 test('Undo clears the last rating and returns to its track', async () => {

@@ -19,7 +19,7 @@ async function renderEditor() {
 
 function pressRuleStar(position: number): Promise<void> {
     return pressElement(
-        within(screen.getByRole('slider', { name: 'Value of rule 1' })).getByTestId(`star-${position}`),
+        within(screen.getByRole('adjustable', { name: 'Value of rule 1' })).getByTestId(`star-${position}`),
     );
 }
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useDiscardConfirmation } from '@/components/screen/useDiscardConfirmation';
 import { applyDraft, createCriteriaDraft, type CriteriaDraft } from '@/domain/smartPlaylists/draft';
 import { createSmartPlaylist, type SmartPlaylist } from '@/domain/smartPlaylists/smartPlaylist';
@@ -41,6 +42,8 @@ export function useEditorForm(params: SmartPlaylistEditorParams) {
             dispatch(smartPlaylistStored(playlist));
             closeEditor();
         } else {
+            // The keyboard would cover the notice.
+            Keyboard.dismiss();
             setWasSaveRefused(true);
             dispatch(noticeShown(t('playlists.editor.errors.summary')));
         }

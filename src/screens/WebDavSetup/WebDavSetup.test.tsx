@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { FAKE_WEBDAV_LOGIN } from '@dev/fakes/fakeWebDavLogin';
 import { SLOW_REQUEST_MS } from '@dev/fakes/createFakeSyncDirectory';
 import { pressButton, typeText } from '@dev/testing/interactions';
@@ -65,6 +66,15 @@ test('each empty field shows its error', async () => {
     await pressButton('Connect');
 
     expect(screen.getAllByRole('alert')).toHaveLength(3);
+});
+
+test("a screen reader speaks a field's error", async () => {
+    await renderWebDavForm();
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await submitForm({ address: 'http://dav.invalid/ratings' });
+
+    expect(announce).toHaveBeenCalledWith(expect.stringContaining('Use an https:// address'));
 });
 
 test('leaving during the connection test saves no location', async () => {

@@ -19,6 +19,9 @@ interface FileRowProps {
     setOpenRow: (row: SwipeableMethods | null) => void;
 }
 
+/** Leaves the left edge to the back swipe of iOS, because the row's gesture starts in both directions. */
+const SWIPE_HIT_SLOP = { left: -32 };
+
 function createSheetAction({ name, title, icon, onPress }: FileAction): SheetAction {
     return { title, icon, onPress, color: name === 'delete' ? 'danger' : undefined };
 }
@@ -42,6 +45,7 @@ export function FileRow({ track, onPress, setOpenRow }: FileRowProps) {
     return (
         <ReanimatedSwipeable
             ref={swipeable}
+            hitSlop={SWIPE_HIT_SLOP}
             overshootRight={false}
             rightThreshold={40}
             onSwipeableOpenStartDrag={() => setOpenRow(swipeable.current)}

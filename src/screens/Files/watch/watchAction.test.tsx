@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { FakeWatch } from '@dev/fakes/createFakeWatch';
 import type { FakePlatform } from '@dev/fakes/FakeContext';
 import { createTestDevice } from '@dev/testing/createTestDevice';
 import { storeImportedTracks } from '@dev/testing/importFiles';
 import { pressButton } from '@dev/testing/interactions';
-import { advanceTime, renderApp, runEvent } from '@dev/testing/renderApp';
+import { chooseTrackAction, openTrackActions } from '@dev/testing/library';
+import { renderApp, runEvent } from '@dev/testing/renderApp';
 import { createTestTrack } from '@dev/testing/tracks';
 
 async function renderFiles(platform: FakePlatform = 'ios'): Promise<FakeWatch> {
@@ -15,19 +16,9 @@ async function renderFiles(platform: FakePlatform = 'ios'): Promise<FakeWatch> {
     return device.services.watch;
 }
 
-async function openActions(): Promise<void> {
-    fireEvent(screen.getByRole('button', { name: 'Song' }), 'longPress');
-    await advanceTime();
-}
-
-async function chooseAction(title: string): Promise<void> {
-    await openActions();
-    await pressButton(title);
-}
-
 async function renderTransfer(): Promise<FakeWatch> {
     const watch = await renderFiles();
-    await chooseAction('Send to watch');
+    await chooseTrackAction('Song', 'Send to watch');
     return watch;
 }
 
@@ -64,7 +55,7 @@ test('a failed transfer can be retried', async () => {
     const watch = await renderTransfer();
     await runEvent(watch.failTransfers);
 
-    await chooseAction('Retry sending to watch');
+    await chooseTrackAction('Song', 'Retry sending to watch');
 
     expect(watch.transfers.size).toBe(1);
 });
@@ -72,7 +63,7 @@ test('a failed transfer can be retried', async () => {
 test('a transfer can be stopped', async () => {
     const watch = await renderTransfer();
 
-    await chooseAction('Stop sending to watch');
+    await chooseTrackAction('Song', 'Stop sending to watch');
 
     expect(watch.transfers.size).toBe(0);
     expect(screen.getByText('MP3 · 3:00')).toBeOnTheScreen();
@@ -82,7 +73,7 @@ test('a file can be removed from the watch', async () => {
     const watch = await renderTransfer();
     await runEvent(watch.completeTransfers);
 
-    await chooseAction('Remove from watch');
+    await chooseTrackAction('Song', 'Remove from watch');
 
     expect(watch.storedFiles.size).toBe(0);
     expect(screen.getByText('MP3 · 3:00')).toBeOnTheScreen();
@@ -95,7 +86,7 @@ test.each([
     const watch = await renderFiles();
     await runEvent(() => watch.setPairing({ isPaired, isAppInstalled: false }));
 
-    await chooseAction('Send to watch');
+    await chooseTrackAction('Song', 'Send to watch');
 
     expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
 });
@@ -103,7 +94,7 @@ test.each([
 test('Android has no watch action', async () => {
     await renderFiles('android');
 
-    await openActions();
+    await openTrackActions('Song');
 
     expect(screen.getByRole('button', { name: 'Rename' })).toBeOnTheScreen();
     expect(screen.queryByText(/watch/i, { includeHiddenElements: true })).toBeNull();

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
-import type { AccessibilityActionEvent, GestureResponderEvent } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
 import styled from 'styled-components/native';
+import { getAdjustableProps } from '@/components/accessibility/getAdjustableProps';
 import { MINI_PLAYER_HEIGHT } from '@/components/player/MiniPlayer';
 import { BodyText } from '@/components/Typography';
 import { SECTION_LABELS } from '@/domain/browse/titleOrder';
@@ -68,19 +69,16 @@ export function AlphabetIndex({ onSelect }: { onSelect: (label: string) => void 
         }
     }
 
-    function adjustSection({ nativeEvent }: AccessibilityActionEvent) {
-        selectSection(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1));
-    }
+    const accessibilityProps = getAdjustableProps({
+        label: t('browse.alphabetIndex'),
+        valueText: SECTION_LABELS[selectedIndex],
+        onAdjust: (step) => selectSection(selectedIndex + step),
+    });
 
     return (
         <Overlay>
             <Strip
-                accessible
-                role="slider"
-                aria-label={t('browse.alphabetIndex')}
-                aria-valuetext={SECTION_LABELS[selectedIndex]}
-                accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-                onAccessibilityAction={adjustSection}
+                {...accessibilityProps}
                 onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
                 onStartShouldSetResponder={() => true}
                 onResponderTerminationRequest={() => false}

@@ -13,7 +13,7 @@ const Note = styled(Caption)`
 export function CorrectionNote({ correctedQuery }: { correctedQuery: string | null }) {
     return (
         correctedQuery !== null && (
-            <Note aria-live="polite" numberOfLines={1}>
+            <Note accessibilityLiveRegion="polite" numberOfLines={1}>
                 {t('browse.search.corrected', { query: correctedQuery })}
             </Note>
         )

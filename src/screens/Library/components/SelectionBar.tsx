@@ -45,7 +45,7 @@ export function SelectionBar({
             <Fill>
                 <Heading
                     role="heading"
-                    aria-live="polite"
+                    accessibilityLiveRegion="polite"
                     numberOfLines={1}
                     maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 >

@@ -30,7 +30,11 @@ const CONTENT_STYLE = {
 /** Says why there are no lines. Unlike `EmptyState`, it fits above the controls on a small phone. */
 export function LyricsMessage({ state, children }: PropsWithChildren<{ state: keyof typeof MESSAGE_ICONS }>) {
     return (
-        <ScrollView contentContainerStyle={CONTENT_STYLE} alwaysBounceVertical={false} aria-live="polite">
+        <ScrollView
+            contentContainerStyle={CONTENT_STYLE}
+            alwaysBounceVertical={false}
+            accessibilityLiveRegion="polite"
+        >
             <Icon icon={MESSAGE_ICONS[state]} size={40} color="secondaryText" strokeWidth={1.3} />
             <Title role="heading" $isCentered>
                 {t(`lyrics.state.${state}.title`)}

@@ -1,4 +1,5 @@
 import styled from 'styled-components/native';
+import { useAnnouncement } from '@/components/accessibility/useAnnouncement';
 import { FittedArtwork } from '@/components/artwork/GlowingArtwork';
 import { Column, Fill } from '@/components/Layout';
 import { useIsCompactScreen } from '@/components/screen/useIsCompactScreen';
@@ -15,11 +16,14 @@ const Content = styled(Fill)<{ $isCompact: boolean }>`
 
 export function Excerpt({ track }: { track: Track }) {
     const isCompact = useIsCompactScreen();
+    const subtitle = formatArtistAndAlbum(track);
+    useAnnouncement(`${track.title}, ${subtitle}`);
+
     return (
         <Content $isCompact={isCompact}>
             <SessionProgress />
             <FittedArtwork track={track} />
-            <Column $gap={2} aria-live="polite">
+            <Column $gap={2}>
                 <Title
                     role="heading"
                     $isCentered
@@ -29,7 +33,7 @@ export function Excerpt({ track }: { track: Track }) {
                     {track.title}
                 </Title>
                 <Subtitle $isCentered numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-                    {formatArtistAndAlbum(track)}
+                    {subtitle}
                 </Subtitle>
             </Column>
             <ExcerptControls track={track} />

@@ -30,7 +30,7 @@ export function MatchPreview({ draft, name }: { draft: CriteriaDraft; name: stri
     }
     return (
         <Column $gap={6}>
-            <Heading role="heading" aria-live="polite">
+            <Heading role="heading" accessibilityLiveRegion="polite">
                 {t('playlists.smart.matchCount', { count: tracks.length })}
             </Heading>
             <Rows>

@@ -1,7 +1,7 @@
 import type { TextInputProps } from 'react-native';
 import styled from 'styled-components/native';
 import { Input } from '@/components/form/TextField';
-import { Caption, COMPACT_FONT_SCALE } from '@/components/Typography';
+import { COMPACT_FONT_SCALE } from '@/components/Typography';
 import { MIN_TOUCH_SIZE } from '@/theme';
 
 interface PillInputProps extends TextInputProps {
@@ -31,10 +31,6 @@ const Field = styled(Input)`
     position: relative;
     height: ${MIN_TOUCH_SIZE}px;
     font-size: 14px;
-`;
-
-export const FieldError = styled(Caption).attrs({ role: 'alert', $color: 'danger' })`
-    padding-bottom: 6px;
 `;
 
 /** A text input that looks like the `DropdownPill` beside it. */

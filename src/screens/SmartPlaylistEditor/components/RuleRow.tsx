@@ -1,13 +1,13 @@
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import styled from 'styled-components/native';
 import { IconButton } from '@/components/buttons/IconButton';
+import { FieldError } from '@/components/form/FieldError';
 import { SectionRow } from '@/components/form/Section';
 import { Fill, Row } from '@/components/Layout';
 import { changeRuleField, parseRule, VALUE_KINDS, type RuleDraft } from '@/domain/smartPlaylists/draft';
 import { FIELD_OPERATORS, RULE_FIELDS } from '@/domain/smartPlaylists/rule';
 import { t } from '@/i18n';
 import { getOperatorLabel } from '@/i18n/describeRules';
-import { FieldError } from './PillInput';
 import { PillPicker } from './PillPicker';
 import { RuleValueInput } from './RuleValueInput';
 
@@ -28,6 +28,10 @@ const Container = styled(SectionRow)`
 const Controls = styled(Row)`
     flex-wrap: wrap;
     column-gap: 6px;
+`;
+
+const RuleError = styled(FieldError)`
+    padding-bottom: 6px;
 `;
 
 function getErrorMessage(rule: RuleDraft): string | undefined {
@@ -67,7 +71,7 @@ export function RuleRow({ rule, position, reportsEmptyValue, onChange, onRemove 
                         onChange={(valueText) => onChange({ ...rule, valueText })}
                     />
                 </Controls>
-                {error !== undefined && <FieldError>{error}</FieldError>}
+                {error !== undefined && <RuleError message={error} />}
             </Fill>
             <IconButton
                 icon={CircleMinus}

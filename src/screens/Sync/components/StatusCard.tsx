@@ -72,8 +72,10 @@ export function StatusCard() {
             <IconCircle>
                 <Icon icon={STATUS_ICONS[status]} size={28} color="accent" />
             </IconCircle>
-            <Column $gap={4} aria-live="polite">
-                <Heading $isCentered>{title}</Heading>
+            <Column $gap={4}>
+                <Heading $isCentered accessibilityLiveRegion="polite">
+                    {title}
+                </Heading>
                 <Caption $isCentered>{t(`sync.statusDetail.${detailKey}`)}</Caption>
                 {status !== 'synced' && lastSyncedText !== null && (
                     <Caption $isCentered>{t('sync.lastSynced', { time: lastSyncedText })}</Caption>

@@ -60,6 +60,7 @@ export function FakeWheel({ name, labels, selectedIndex, onSelect }: FakeWheelPr
                 <WheelLabel
                     key={label}
                     role="radio"
+                    allowFontScaling={false}
                     aria-label={`${name} ${label}`}
                     aria-checked={index === selectedIndex}
                     style={{

@@ -4,6 +4,7 @@ export const OPTION_VALUES = {
     size: ['390x844', '320x568', '430x932'],
     system: ['ios', 'android'],
     storage: ['readable', 'unreadable'],
+    timePicker: ['working', 'throwing'],
 } as const;
 
 export type PreviewOptions = { [Name in keyof typeof OPTION_VALUES]: (typeof OPTION_VALUES)[Name][number] };

@@ -14,7 +14,10 @@ defineScreenshots('browsing songs', async (app, captureScreen) => {
     await app.tapButton('Add to playlist');
     await captureScreen('playlist-choice');
     await app.tapButton('Close');
-    await app.tapButton('Cancel selection');
+    await app.tapButton('Rate');
+    await captureScreen('batch-rating');
+    await app.tapButton('Love');
+    await captureScreen('batch-rating-undo');
     await app.phone.getByRole('radio', { name: '4 stars and up' }).click();
     await app.getStars('Afterglow Avenue').getByTestId('star-2').click();
     await captureScreen('songs-filtered');

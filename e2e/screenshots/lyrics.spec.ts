@@ -10,6 +10,10 @@ defineScreenshots('Lyrics and their sources', async (app, captureScreen) => {
     await app.openApp();
     await app.tapButton('Lyrics');
     await captureScreen('lyrics-synced');
+    await app.phone.getByTestId('synced-lyrics').hover();
+    await app.page.mouse.wheel(0, 240);
+    await captureScreen('lyrics-scrolled');
+    await app.tapButton('Back to current line');
     await searchOnline(app, 'Fail');
     await captureScreen('lyrics-synced-offline');
     await searchOnline(app, 'Found (synced)');

@@ -5,8 +5,24 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const PHONE_SIZES = ['390x844', '320x568'] as const;
 const ANIMATION_MS = 450;
 
-/** Saves the current state in both themes, as `screenshots/<size>/<name>-<theme>.png`. */
+/** A tour continues in the last variant. */
+const VARIANTS = [
+    { suffix: 'dark', colorScheme: 'dark', textSize: '100%' },
+    { suffix: 'large-text', colorScheme: 'light', textSize: '200%' },
+    { suffix: 'light', colorScheme: 'light', textSize: '100%' },
+] as const;
+
+/** Saves the current state in each of `VARIANTS`, as `screenshots/<size>/<name>-<suffix>.png`. */
 export type CaptureScreen = (name: string) => Promise<void>;
+
+async function captureVariants(app: PreviewDriver, pathPrefix: string): Promise<void> {
+    for (const { suffix, colorScheme, textSize } of VARIANTS) {
+        await app.page.emulateMedia({ colorScheme });
+        await app.panel.getByLabel('Text size').selectOption(textSize);
+        await app.page.waitForTimeout(ANIMATION_MS);
+        await app.phone.screenshot({ path: `${pathPrefix}-${suffix}.png` });
+    }
+}
 
 /** Defines a tour through some screens, which runs once for each phone size. */
 export function defineScreenshots(
@@ -16,16 +32,9 @@ export function defineScreenshots(
     for (const phoneSize of PHONE_SIZES) {
         test.describe(phoneSize, () => {
             test.use({ phoneSize });
+            test.slow();
             test(title, ({ app }) =>
-                runTour(app, async (name) => {
-                    for (const colorScheme of ['dark', 'light'] as const) {
-                        await app.page.emulateMedia({ colorScheme });
-                        await app.page.waitForTimeout(ANIMATION_MS);
-                        await app.phone.screenshot({
-                            path: path.join(OUTPUT_DIRECTORY, phoneSize, `${name}-${colorScheme}.png`),
-                        });
-                    }
-                }),
+                runTour(app, (name) => captureVariants(app, path.join(OUTPUT_DIRECTORY, phoneSize, name))),
             );
         });
     }

@@ -2,8 +2,9 @@ import path from 'node:path';
 import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
 import type { PreviewOptions } from '../../dev/preview/previewOptions';
 
-/** Warnings that third-party libraries print in a browser. */
-const LIBRARY_WARNINGS = [
+/** Warnings that third-party libraries print in a browser, and the error that the preview simulates. */
+const EXPECTED_MESSAGES = [
+    /Simulated render error/,
     /props\.pointerEvents is deprecated/,
     /"shadow\*" style props are deprecated/,
     /^Failed to parse audio contentType/,
@@ -54,7 +55,7 @@ export const test = baseTest.extend<{ app: PreviewDriver; phoneSize: PreviewOpti
         page.on('pageerror', (error) => problems.push(error.message));
         page.on('console', (message) => {
             const isProblem = message.type() === 'warning' || message.type() === 'error';
-            if (isProblem && !LIBRARY_WARNINGS.some((pattern) => pattern.test(message.text()))) {
+            if (isProblem && !EXPECTED_MESSAGES.some((pattern) => pattern.test(message.text()))) {
                 problems.push(message.text());
             }
         });

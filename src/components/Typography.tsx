@@ -3,6 +3,8 @@ import { fonts, type ColorName } from '@/theme';
 
 /** Text in bars and fixed-height controls grows with the system setting only up to this factor. */
 export const COMPACT_FONT_SCALE = 1.3;
+/** Titles start large, and beyond this factor their words no longer fit a line. */
+const TITLE_FONT_SCALE = 1.5;
 
 export const BodyText = styled.Text<{ $color?: ColorName; $isCentered?: boolean }>`
     color: ${({ theme, $color = 'text' }) => theme.colors[$color]};
@@ -17,7 +19,9 @@ export const ScreenTitle = styled(BodyText)`
     letter-spacing: -0.5px;
 `;
 
-export const Title = styled(BodyText)`
+export const Title = styled(BodyText).attrs(({ maxFontSizeMultiplier = TITLE_FONT_SCALE }) => ({
+    maxFontSizeMultiplier,
+}))`
     font-family: ${fonts.semibold};
     font-size: 24px;
     letter-spacing: -0.4px;

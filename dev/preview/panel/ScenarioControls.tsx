@@ -41,6 +41,11 @@ export function ScenarioControls({ preview }: { preview: Preview }) {
                 label="Storage at launch"
                 options={{ readable: 'Readable', unreadable: 'Unreadable' }}
             />
+            <OptionSelect
+                name="timePicker"
+                label="Time picker"
+                options={{ working: 'Works', throwing: 'Throws' }}
+            />
             <button onClick={() => location.reload()}>Restart app</button>
             <button onClick={() => preview.eraseData().then(() => location.reload())}>Reset scenario</button>
         </PanelSection>

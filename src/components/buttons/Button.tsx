@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { radii, type ColorName } from '@/theme';
 import { Icon } from '../Icon';
-import { Label } from '../Typography';
+import { COMPACT_FONT_SCALE, Label } from '../Typography';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const VARIANT_COLORS = {
@@ -31,7 +31,7 @@ const Container = styled(Touchable)<{ $background: ColorName; $fillsRow: boolean
     padding: 8px ${({ $fillsRow }) => ($fillsRow ? 8 : 20)}px;
     border-radius: ${radii.control}px;
     background-color: ${({ theme, $background }) => theme.colors[$background]};
-    ${({ $fillsRow }) => $fillsRow && 'flex: 1;'}
+    ${({ $fillsRow }) => $fillsRow && 'flex: 1; align-self: stretch;'}
 `;
 
 const ButtonLabel = styled(Label)`
@@ -62,7 +62,11 @@ export function Button({
             {icon && !isBusy && (
                 <Icon icon={icon} size={17} color={content} isFilled={isIconFilled} strokeWidth={2} />
             )}
-            <ButtonLabel $color={content} $isCentered>
+            <ButtonLabel
+                $color={content}
+                $isCentered
+                maxFontSizeMultiplier={fillsRow ? COMPACT_FONT_SCALE : undefined}
+            >
                 {title}
             </ButtonLabel>
         </Container>

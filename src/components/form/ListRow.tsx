@@ -7,6 +7,7 @@ import type { ColorName } from '@/theme';
 import { Touchable, type TouchableProps } from '../buttons/Touchable';
 import { Icon } from '../Icon';
 import { Fill } from '../Layout';
+import { useHasLargeText } from '../screen/useHasLargeText';
 import { BodyText, Caption } from '../Typography';
 import { SectionRow } from './Section';
 
@@ -48,15 +49,17 @@ export function ListRowContent({
     color,
     accessory,
 }: ListRowContentProps) {
+    const hasLargeText = useHasLargeText();
     return (
         <SectionRow>
             {leading}
             {icon && <Icon icon={icon} size={21} color={color ?? 'secondaryText'} strokeWidth={1.6} />}
             <Texts $gap={1}>
                 <BodyText $color={color}>{title}</BodyText>
+                {value !== undefined && hasLargeText && <BodyText $color="secondaryText">{value}</BodyText>}
                 {caption !== undefined && <Caption $color={captionColor}>{caption}</Caption>}
             </Texts>
-            {value !== undefined && (
+            {value !== undefined && !hasLargeText && (
                 <Value $color="secondaryText" numberOfLines={1}>
                     {value}
                 </Value>

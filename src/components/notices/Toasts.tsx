@@ -1,4 +1,5 @@
-import { useEffect, type PropsWithChildren } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import styled, { ThemeProvider } from 'styled-components/native';
 import { t } from '@/i18n';
@@ -6,6 +7,7 @@ import { undoNoticedChange } from '@/store/history/thunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { noticeDismissed, selectNotice } from '@/store/notice/slice';
 import { darkTheme, floatingShadow, radii } from '@/theme';
+import { IconButton } from '../buttons/IconButton';
 import { TextButton } from '../buttons/TextButton';
 import { Row } from '../Layout';
 import { BodyText, COMPACT_FONT_SCALE } from '../Typography';
@@ -67,7 +69,24 @@ export function NoticeToast() {
     );
 }
 
+/** Has no timeout, so its button is the way to reach the controls beneath it. */
+function PersistentToast({ message }: { message: string }) {
+    const [isDismissed, setIsDismissed] = useState(false);
+    return (
+        !isDismissed && (
+            <Toast message={message}>
+                <IconButton
+                    icon={X}
+                    size={20}
+                    label={t('common.dismiss')}
+                    onPress={() => setIsDismissed(true)}
+                />
+            </Toast>
+        )
+    );
+}
+
 export function WriteErrorToast() {
     const hasWriteError = useAppSelector((state) => state.storage.hasWriteError);
-    return hasWriteError && <Toast message={t('app.storage.writeFailed')} />;
+    return hasWriteError && <PersistentToast message={t('app.storage.writeFailed')} />;
 }

@@ -4,7 +4,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectPositionMs } from '@/store/playback/slice';
 import { selectCurrentTrack } from '@/store/queue/selectors';
 import { floatingShadow, radii } from '@/theme';
-import { Artwork } from '../artwork/Artwork';
+import { RowArtwork } from '../artwork/RowArtwork';
 import { Touchable } from '../buttons/Touchable';
 import { Fill, Row } from '../Layout';
 import { TrackStars } from '../rating/TrackStars';
@@ -16,7 +16,6 @@ export const MINI_PLAYER_HEIGHT = 60;
 const Container = styled(Row)`
     height: ${MINI_PLAYER_HEIGHT}px;
     margin: 0 8px;
-    padding-right: 4px;
     overflow: hidden;
     border-radius: ${radii.card}px;
     background-color: ${({ theme }) => theme.colors.elevatedBackground};
@@ -28,7 +27,7 @@ const Summary = styled(Touchable)`
     align-items: center;
     align-self: stretch;
     gap: 10px;
-    padding: 0 4px 0 10px;
+    padding-left: 10px;
 `;
 
 const ProgressLine = styled.View`
@@ -53,7 +52,7 @@ export function MiniPlayer({ onOpen }: { onOpen: () => void }) {
     return (
         <Container testID="mini-player" style={floatingShadow}>
             <Summary aria-label={t('player.openNowPlaying')} aria-valuetext={track.title} onPress={onOpen}>
-                <Artwork track={track} size={40} />
+                <RowArtwork track={track} size={40} />
                 <Fill $gap={1}>
                     <Label numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                         {track.title}

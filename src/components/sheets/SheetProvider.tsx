@@ -10,6 +10,8 @@ import {
     type ReactElement,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useAppDispatch } from '@/store/hooks';
+import { noticeDismissed } from '@/store/notice/slice';
 import { Fill } from '../Layout';
 
 export const SHEET_ANIMATION_MS = 240;
@@ -54,6 +56,7 @@ export function useIsInSheet(): boolean {
 
 /** Holds the stack of open bottom sheets. Screen readers reach only the top one. */
 export function SheetProvider({ children }: PropsWithChildren) {
+    const dispatch = useAppDispatch();
     const [sheets, setSheets] = useState<OpenedSheet[]>([]);
     const lastId = useRef(0);
     const navigation = useContext(NavigationContainerRefContext);
@@ -73,9 +76,11 @@ export function SheetProvider({ children }: PropsWithChildren) {
                 );
             }
             Keyboard.dismiss();
+            // An earlier notice would cover the buttons of the new sheet.
+            dispatch(noticeDismissed());
             setSheets((current) => [...current, { id, routeKey, element, isClosing: false, closeSheet }]);
         },
-        [navigation],
+        [dispatch, navigation],
     );
 
     // An opened link or file changes the screen beneath the sheets.

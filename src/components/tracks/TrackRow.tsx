@@ -1,6 +1,5 @@
 import { memo, type ReactNode } from 'react';
 import type { AccessibilityActionEvent } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
@@ -9,11 +8,12 @@ import { useAppSelector } from '@/store/hooks';
 import { selectCurrentTrackId } from '@/store/queue/selectors';
 import { selectIsTrackPlayable } from '@/store/tracks/selectors';
 import { radii } from '@/theme';
-import { Artwork } from '../artwork/Artwork';
+import { RowArtwork } from '../artwork/RowArtwork';
 import { Touchable } from '../buttons/Touchable';
 import { Fill, Row } from '../Layout';
 import { LoveButton } from '../rating/LoveButton';
 import { TrackStars } from '../rating/TrackStars';
+import { useHasLargeText } from '../screen/useHasLargeText';
 import { Caption, Label } from '../Typography';
 
 export interface RowAction {
@@ -38,28 +38,22 @@ export interface TrackRowProps {
     screenReaderActions?: RowAction[];
 }
 
-const Container = styled(Row)<{ $isHighlighted: boolean }>`
+const Container = styled(Row)<{ $isHighlighted: boolean; $isStacked: boolean }>`
+    ${({ $isStacked }) => $isStacked && 'flex-wrap: wrap; padding-left: 4px;'}
     margin: 0 8px;
     padding-right: 4px;
     border-radius: ${radii.control}px;
     background-color: ${({ theme, $isHighlighted }) => ($isHighlighted ? theme.colors.accentFill : 'transparent')};
 `;
 
-const Summary = styled(Touchable)`
-    flex: 1;
+const Summary = styled(Touchable)<{ $isStacked: boolean }>`
+    ${({ $isStacked }) => ($isStacked ? 'width: 100%;' : 'flex: 1;')}
     flex-direction: row;
     align-items: center;
     gap: 10px;
     min-height: 48px;
-    padding: 8px 4px 8px 8px;
+    padding: ${({ $isStacked }) => ($isStacked ? '8px 4px 0' : '8px 4px 8px 8px')};
 `;
-
-/** On a narrower screen, artwork beside the stars would leave too little of the title. */
-const MIN_SCREEN_WIDTH_FOR_ARTWORK = 360;
-
-function RowArtwork({ track }: { track: Track }) {
-    return useSafeAreaFrame().width >= MIN_SCREEN_WIDTH_FOR_ARTWORK && <Artwork track={track} />;
-}
 
 export const TrackRow = memo(function TrackRow({
     track,
@@ -76,6 +70,7 @@ export const TrackRow = memo(function TrackRow({
         (state) => isHighlighted ?? selectCurrentTrackId(state) === track.id,
     );
     const isPlayable = useAppSelector((state) => selectIsTrackPlayable(state, track));
+    const isStacked = useHasLargeText() && trailing === undefined;
     const details = joinDetails(!isPlayable && t('player.unavailable'), caption);
     const titleColor = isPlayable ? 'text' : 'secondaryText';
     const actions = onLongPress
@@ -87,8 +82,9 @@ export const TrackRow = memo(function TrackRow({
     }
 
     return (
-        <Container $isHighlighted={showsHighlight}>
+        <Container $isHighlighted={showsHighlight} $isStacked={isStacked}>
             <Summary
+                $isStacked={isStacked}
                 aria-label={track.title}
                 aria-valuetext={details}
                 aria-selected={showsHighlight}

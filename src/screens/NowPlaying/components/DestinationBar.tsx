@@ -7,21 +7,20 @@ import styled from 'styled-components/native';
 import { Touchable } from '@/components/buttons/Touchable';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
-import { useNoticeOffset } from '@/components/notices/NoticeProvider';
 import { useOpenSheet } from '@/components/sheets/SheetProvider';
 import { TabLabel } from '@/components/Typography';
 import { t } from '@/i18n';
 import { useRootNavigation } from '@/screens/routes';
 import { QueueSheet } from '@/screens/sheets/QueueSheet';
 
-const BAR_HEIGHT = 48;
+export const DESTINATION_BAR_HEIGHT = 48;
 
 const Destination = styled(Touchable)`
     flex: 1;
     align-items: center;
     justify-content: center;
     gap: 2px;
-    height: ${BAR_HEIGHT}px;
+    height: ${DESTINATION_BAR_HEIGHT}px;
 `;
 
 function DestinationButton({
@@ -41,11 +40,9 @@ function DestinationButton({
     );
 }
 
-export function DestinationBar({ isCompact }: { isCompact: boolean }) {
+export function DestinationBar() {
     const navigation = useRootNavigation();
     const openSheet = useOpenSheet();
-    // A compact layout has no gap above the bar, and a notice must not cover the transport controls.
-    useNoticeOffset(isCompact ? -6 : BAR_HEIGHT - 6);
 
     return (
         <Row>

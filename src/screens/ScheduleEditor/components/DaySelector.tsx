@@ -5,10 +5,14 @@ import { Caption, StrongCaption } from '@/components/Typography';
 import { t } from '@/i18n';
 import { DayBadge } from '@/screens/Schedules/components/DayBadge';
 import { formatWeekday, WEEKDAYS } from '@/screens/Schedules/weekdays';
+import { MIN_TOUCH_SIZE } from '@/theme';
 
+/** On a narrow phone the card grows into the page margins, so that every target keeps its full size. */
 const Days = styled(Card)`
     flex-direction: row;
-    padding: 0 4px;
+    align-self: center;
+    width: 100%;
+    min-width: ${WEEKDAYS.length * MIN_TOUCH_SIZE}px;
 `;
 
 const DayButton = styled(Touchable)`

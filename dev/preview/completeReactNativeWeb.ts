@@ -1,8 +1,11 @@
-import { ScrollView, TextInput, type ScrollViewProps } from 'react-native';
+import { Appearance, ScrollView, TextInput, type ScrollViewProps } from 'react-native';
 import { mapComponentProps } from './mapComponentProps';
 
-/** Makes text inputs and scroll views in react-native-web behave as they do on a phone. */
+/** Adds to react-native-web the behavior of a phone that the app relies on. */
 export function completeReactNativeWeb(): void {
+    // A browser has no system dialogs to restyle.
+    Object.assign(Appearance, { setColorScheme: () => undefined });
+
     // @gorhom/bottom-sheet calls this when an input in a sheet loses focus.
     Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 

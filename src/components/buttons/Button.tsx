@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { radii, type ColorName } from '@/theme';
 import { Icon } from '../Icon';
+import { useHasLargeText } from '../screen/useHasLargeText';
 import { COMPACT_FONT_SCALE, Label } from '../Typography';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -49,6 +50,7 @@ export function Button({
     ...props
 }: ButtonProps) {
     const { colors } = useTheme();
+    const hasLargeText = useHasLargeText();
     const { background, content } = VARIANT_COLORS[variant];
     return (
         <Container
@@ -59,7 +61,7 @@ export function Button({
             disabled={disabled || isBusy}
         >
             {isBusy && <ActivityIndicator size="small" color={colors[content]} />}
-            {icon && !isBusy && (
+            {icon && !isBusy && !hasLargeText && (
                 <Icon icon={icon} size={17} color={content} isFilled={isIconFilled} strokeWidth={2} />
             )}
             <ButtonLabel

@@ -6,6 +6,7 @@ import { MIN_TOUCH_SIZE, PAGE_MARGIN, radii } from '@/theme';
 import { IconButton } from '../buttons/IconButton';
 import { Icon } from '../Icon';
 import { Row } from '../Layout';
+import { COMPACT_FONT_SCALE } from '../Typography';
 import { Input } from './TextField';
 
 interface SearchFieldProps {
@@ -39,6 +40,7 @@ export function SearchField({ placeholder, value, onChange }: SearchFieldProps) 
                 value={value}
                 onChangeText={onChange}
                 maxLength={MAX_QUERY_LENGTH}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="search"

@@ -1,7 +1,7 @@
 import styled from 'styled-components/native';
 import { controlShadow, radii } from '@/theme';
 import { Touchable } from '../buttons/Touchable';
-import { Label } from '../Typography';
+import { COMPACT_FONT_SCALE, Label } from '../Typography';
 import type { ChoiceProps } from './choice';
 
 const Group = styled.View`
@@ -43,7 +43,9 @@ export function SegmentedControl<Value extends string>({
                         hitSlop={{ top: 3, bottom: 3 }}
                         onPress={() => onChange(option.value)}
                     >
-                        <SegmentLabel $isCentered>{option.label}</SegmentLabel>
+                        <SegmentLabel $isCentered maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                            {option.label}
+                        </SegmentLabel>
                     </Segment>
                 );
             })}

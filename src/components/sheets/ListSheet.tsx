@@ -5,7 +5,7 @@ import { t } from '@/i18n';
 import { PAGE_MARGIN } from '@/theme';
 import { IconButton } from '../buttons/IconButton';
 import { Fill, Row } from '../Layout';
-import { Caption, Heading } from '../Typography';
+import { Caption, COMPACT_FONT_SCALE, Heading } from '../Typography';
 import { SheetFrame } from './SheetFrame';
 import { useCloseSheet } from './SheetProvider';
 
@@ -28,8 +28,14 @@ export function ListSheet({ title, caption, action, children }: PropsWithChildre
         <SheetFrame snapPoints={SNAP_POINTS} enableDynamicSizing={false} keyboardBehavior="extend">
             <Header>
                 <Fill>
-                    <Heading role="heading">{title}</Heading>
-                    {caption !== undefined && <Caption numberOfLines={1}>{caption}</Caption>}
+                    <Heading role="heading" numberOfLines={2} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                        {title}
+                    </Heading>
+                    {caption !== undefined && (
+                        <Caption numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                            {caption}
+                        </Caption>
+                    )}
                 </Fill>
                 {action}
                 <IconButton icon={X} color="secondaryText" label={t('common.close')} onPress={closeSheet} />

@@ -2,8 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
+import { PAGE_MARGIN } from '@/theme';
 import { Icon } from '../Icon';
 import { Column } from '../Layout';
+import { useHasLargeText } from '../screen/useHasLargeText';
+import { useIsCompactScreen } from '../screen/useIsCompactScreen';
 import { Subtitle, Title } from '../Typography';
 
 interface EmptyStateProps {
@@ -18,9 +21,7 @@ const CONTENT_STYLE = {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 20,
-    paddingHorizontal: 32,
-    paddingTop: 24,
+    paddingTop: 8,
     paddingBottom: 88,
 } as const;
 
@@ -43,14 +44,19 @@ export function EmptyState({
     illustration,
     children,
 }: PropsWithChildren<EmptyStateProps>) {
+    const isCompact = useIsCompactScreen();
+    const hasLargeText = useHasLargeText();
     return (
         <ScrollView
-            contentContainerStyle={CONTENT_STYLE}
+            contentContainerStyle={[
+                CONTENT_STYLE,
+                { gap: isCompact ? 12 : 20, paddingHorizontal: isCompact || hasLargeText ? PAGE_MARGIN : 32 },
+            ]}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
         >
             {illustration}
-            {icon && (
+            {icon && !hasLargeText && (
                 <IconCircle>
                     <Icon icon={icon} size={32} color="secondaryText" strokeWidth={1.5} />
                 </IconCircle>

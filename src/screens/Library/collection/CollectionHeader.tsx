@@ -66,7 +66,9 @@ export function CollectionHeader({ title, subtitle, tracks }: CollectionHeaderPr
                     {title}
                 </Title>
                 {subtitle !== undefined && <Subtitle numberOfLines={3}>{subtitle}</Subtitle>}
-                <Caption numberOfLines={1}>{joinDetails(countText, describeAverage(summary))}</Caption>
+                <Caption numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                    {joinDetails(countText, describeAverage(summary))}
+                </Caption>
             </Texts>
             <PlayButtons tracks={tracks} sourceName={title} />
             <QuickRateRow $gap={6}>

@@ -5,6 +5,7 @@ import { ArtworkFrame, THUMBNAIL_SIZE } from '@/components/artwork/Artwork';
 import { Touchable, type TouchableProps } from '@/components/buttons/Touchable';
 import { Icon } from '@/components/Icon';
 import { Fill } from '@/components/Layout';
+import { useHasLargeText } from '@/components/screen/useHasLargeText';
 import { Caption, Label } from '@/components/Typography';
 import { PAGE_MARGIN, type ColorName } from '@/theme';
 
@@ -39,14 +40,15 @@ export function IconTile({ icon, isAccented = false }: { icon: LucideIcon; isAcc
 
 /** A row with the layout of a track row, for an artist, a playlist or an action. */
 export function LinkRow({ title, titleColor, caption, leading, trailing, ...props }: LinkRowProps) {
+    const hasLargeText = useHasLargeText();
     return (
         <Container aria-label={title} aria-valuetext={caption} {...props}>
-            {leading}
+            {!hasLargeText && leading}
             <Fill $gap={2}>
-                <Label numberOfLines={1} $color={titleColor}>
+                <Label numberOfLines={hasLargeText ? 2 : 1} $color={titleColor}>
                     {title}
                 </Label>
-                {caption !== undefined && <Caption numberOfLines={1}>{caption}</Caption>}
+                {caption !== undefined && <Caption numberOfLines={2}>{caption}</Caption>}
             </Fill>
             {trailing}
         </Container>

@@ -23,6 +23,11 @@ body {
     background: light-dark(#dcdce0, #2c2c30);
     -webkit-font-smoothing: antialiased;
 }
+.loading {
+    margin-top: 45vh;
+    font-family: Inter-Regular, sans-serif;
+    text-align: center;
+}
 .page {
     display: flex;
     flex-wrap: wrap;
@@ -41,6 +46,9 @@ body {
 }
 .phone * {
     scrollbar-width: none;
+}
+.phone svg {
+    flex-shrink: 0;
 }
 .clock,
 .camera-cutout,
@@ -73,7 +81,7 @@ body {
     mix-blend-mode: difference;
 }
 .panel {
-    width: 300px;
+    width: 330px;
     max-height: 844px;
     overflow-y: auto;
     font:
@@ -81,10 +89,15 @@ body {
         sans-serif;
 }
 .panel h1 {
-    margin: 0 0 12px;
+    margin: 0;
     font:
         17px Inter-SemiBold,
         sans-serif;
+}
+.panel > p {
+    margin: 4px 0 12px;
+    color: light-dark(#55555a, #b4b4b9);
+    line-height: 18px;
 }
 .panel fieldset {
     display: flex;
@@ -113,8 +126,26 @@ body {
 .panel button,
 .panel input,
 .panel select {
-    padding: 3px 8px;
+    box-sizing: border-box;
+    padding: 6px 10px;
+    border: 0;
+    border-radius: 8px;
+    background: light-dark(#e4e4e8, #373739);
+    color: inherit;
     font: inherit;
+    accent-color: light-dark(#a85700, #ffb224);
+}
+.panel button {
+    font-family: Inter-Medium;
+    cursor: pointer;
+}
+.panel button:hover {
+    background: light-dark(#d6d6db, #48484b);
+}
+.panel input:not([type='checkbox']),
+.panel select {
+    flex: none;
+    width: 144px;
 }
 
 /* A covered screen keeps its layout, as on a phone. Otherwise its lists would lose their scroll position. */
@@ -130,5 +161,9 @@ body {
     }
     .phone {
         border-radius: 0 !important;
+    }
+    .panel {
+        width: calc(100% - 32px);
+        max-height: none;
     }
 }

@@ -13,3 +13,7 @@ jest.mock('@react-native-clipboard/clipboard', () =>
 );
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(async () => undefined), ImpactFeedbackStyle: {} }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+
+// React Native's preset reports a font scale of 2, which would select the layouts for large text.
+const { Dimensions } = require('react-native');
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });

@@ -41,7 +41,7 @@ test('dragging a song reorders a playlist', async ({ app }) => {
     await openTab(app, 'Playlists');
     await app.tapButton('Kitchen Dancing');
     await app.tapButton('More');
-    await app.tapButton('Reorder or remove songs');
+    await app.tapButton('Reorder or remove tracks');
 
     // A drag misses the handle while the sheet is still sliding in.
     await expect(() => dragToTop(app, 'Arithmetic')).toPass();

@@ -38,7 +38,7 @@ defineScreenshots('browsing albums and artists', async (app, captureScreen) => {
     await captureScreen('album');
     await app.tapButton('More');
     await captureScreen('album-menu');
-    await app.tapButton('Select songs');
+    await app.tapButton('Select tracks');
     await app.tapButton('Cancel selection');
     await app.tapButton('Back');
     await app.phone.getByRole('searchbox', { name: 'Search albums' }).fill('baths');
@@ -60,11 +60,11 @@ defineScreenshots('browsing playlists', async (app, captureScreen) => {
     await captureScreen('playlists');
     await app.tapButton('Kitchen Dancing');
     await captureScreen('playlist');
-    await app.tapButton('Add songs');
+    await app.tapButton('Add tracks');
     await captureScreen('playlist-add-songs');
     await app.tapButton('Close');
     await app.tapButton('More');
-    await app.tapButton('Reorder or remove songs');
+    await app.tapButton('Reorder or remove tracks');
     await captureScreen('playlist-reorder');
     await app.tapButton('Close');
     await app.tapButton('Back');

@@ -12,7 +12,7 @@ defineScreenshots('library access', async (app, captureScreen) => {
     await selectOption('Library scans', 'failing');
     await selectOption('Library access', 'granted');
     await captureScreen('library-scan-failed');
-    await selectOption('Library scans', 'slow');
+    await selectOption('Library scans', 'unresponsive');
     await app.panel.getByText('Add a library song').click();
     await app.tapButton('Try again');
     await captureScreen('library-scanning');
@@ -21,7 +21,7 @@ defineScreenshots('library access', async (app, captureScreen) => {
     await app.tapButton('Library');
     await selectOption('Library access', 'denied');
     await captureScreen('library-access-banner');
-    await selectOption('Library scans', 'slow');
+    await selectOption('Library scans', 'unresponsive');
     await selectOption('Library access', 'granted');
     await captureScreen('library-scanning-banner');
 });

@@ -15,7 +15,7 @@ import {
 export interface FakeLibraryModes {
     /** The user's answer to the permission prompt. */
     promptAnswer: 'granted' | 'denied';
-    scans: 'normal' | 'slow' | 'failing';
+    scans: 'normal' | 'slow' | 'unresponsive' | 'failing';
     /** `ignored` reports success and stores nothing, which only a read-back reveals. */
     writes: 'stored' | 'ignored' | 'failing';
     hasSubscription: boolean;
@@ -57,6 +57,8 @@ function checkReadable({ access, modes }: FakeLibraryState): void {
 async function waitForPage({ scans }: FakeLibraryModes, offset: number): Promise<void> {
     if (scans === 'slow') {
         await sleep(SLOW_PAGE_MS);
+    } else if (scans === 'unresponsive') {
+        await new Promise(() => undefined);
     } else if (offset > 0) {
         await sleep(0);
     }

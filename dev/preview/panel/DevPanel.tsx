@@ -14,6 +14,10 @@ export function DevPanel({ preview }: { preview: Preview }) {
     return (
         <aside className="panel" data-testid="dev-panel">
             <h1>Starling preview</h1>
+            <p>
+                The phone app, running on fakes of the phone&apos;s services. These controls steer the fakes
+                and are not part of the app.
+            </p>
             <ScenarioControls preview={preview} />
             <DeviceControls preview={preview} />
             <LibraryControls preview={preview} />

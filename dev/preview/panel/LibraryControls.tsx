@@ -78,7 +78,7 @@ export function LibraryControls({ preview }: { preview: Preview }) {
             />
             <PanelSelect
                 label="Library scans"
-                options={{ normal: 'Normal', slow: 'Slow', failing: 'Failing' }}
+                options={{ normal: 'Normal', slow: 'Slow', unresponsive: 'Unresponsive', failing: 'Failing' }}
                 initialValue={modes.scans}
                 onChange={(scans) => (modes.scans = scans)}
             />

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import styled from 'styled-components/native';
 import { Icon } from '../Icon';
 import { Row } from '../Layout';
-import { BodyText } from '../Typography';
+import { BodyText, COMPACT_FONT_SCALE } from '../Typography';
 
 /** The margin extends the touch target of the enclosing control to 44 points. */
 const Pill = styled(Row)`
@@ -22,7 +22,9 @@ const PillText = styled(BodyText)`
 export function DropdownPill({ text }: { text: string | undefined }) {
     return (
         <Pill $gap={4}>
-            <PillText numberOfLines={1}>{text}</PillText>
+            <PillText numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                {text}
+            </PillText>
             <Icon icon={ChevronDown} size={14} color="secondaryText" />
         </Pill>
     );

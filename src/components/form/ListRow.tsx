@@ -34,8 +34,10 @@ const Value = styled(BodyText)`
     margin-right: -4px;
 `;
 
+export const CHEVRON_SIZE = 18;
+
 export function Chevron() {
-    return <Icon icon={ChevronRight} size={18} color="secondaryText" />;
+    return <Icon icon={ChevronRight} size={CHEVRON_SIZE} color="secondaryText" />;
 }
 
 /** A row of a `Section` that is not itself a control. */
@@ -53,7 +55,9 @@ export function ListRowContent({
     return (
         <SectionRow>
             {leading}
-            {icon && <Icon icon={icon} size={21} color={color ?? 'secondaryText'} strokeWidth={1.6} />}
+            {icon && !hasLargeText && (
+                <Icon icon={icon} size={21} color={color ?? 'secondaryText'} strokeWidth={1.6} />
+            )}
             <Texts $gap={1}>
                 <BodyText $color={color}>{title}</BodyText>
                 {value !== undefined && hasLargeText && <BodyText $color="secondaryText">{value}</BodyText>}

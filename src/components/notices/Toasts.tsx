@@ -24,7 +24,7 @@ const Container = styled(Row)`
 
 const Message = styled(BodyText)`
     flex: 1;
-    padding: 10px 12px 10px 0;
+    margin: 8px 4px 8px 0;
     font-size: 14px;
 `;
 
@@ -37,7 +37,7 @@ function Toast({ message, children }: PropsWithChildren<{ message: string }>) {
     return (
         <ThemeProvider theme={darkTheme}>
             <Container style={floatingShadow}>
-                <Message numberOfLines={3} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                <Message numberOfLines={5} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                     {message}
                 </Message>
                 {children}

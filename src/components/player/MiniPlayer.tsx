@@ -4,10 +4,11 @@ import { useAppSelector } from '@/store/hooks';
 import { selectPositionMs } from '@/store/playback/slice';
 import { selectCurrentTrack } from '@/store/queue/selectors';
 import { floatingShadow, radii } from '@/theme';
-import { RowArtwork } from '../artwork/RowArtwork';
+import { Artwork } from '../artwork/Artwork';
 import { Touchable } from '../buttons/Touchable';
 import { Fill, Row } from '../Layout';
 import { TrackStars } from '../rating/TrackStars';
+import { OptionalThumbnail } from '../tracks/RowParts';
 import { Caption, COMPACT_FONT_SCALE, Label } from '../Typography';
 import { PlayPauseButton } from './PlayPauseButton';
 
@@ -52,7 +53,9 @@ export function MiniPlayer({ onOpen }: { onOpen: () => void }) {
     return (
         <Container testID="mini-player" style={floatingShadow}>
             <Summary aria-label={t('player.openNowPlaying')} aria-valuetext={track.title} onPress={onOpen}>
-                <RowArtwork track={track} size={40} />
+                <OptionalThumbnail>
+                    <Artwork track={track} size={40} />
+                </OptionalThumbnail>
                 <Fill $gap={1}>
                     <Label numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                         {track.title}

@@ -15,24 +15,21 @@ interface RatingBarProps {
 }
 
 /** On a narrow phone the bar grows into the page margins, so that every target keeps its full size. */
-const Bar = styled(Row)<{ $targetCount: number }>`
+const Bar = styled(Row)<{ $hasDislike: boolean }>`
     align-self: center;
     width: 100%;
-    min-width: ${({ $targetCount }) => $targetCount * MIN_TOUCH_SIZE}px;
+    min-width: ${({ $hasDislike }) => ($hasDislike ? 7 : 6) * MIN_TOUCH_SIZE}px;
     height: 70px;
+    padding: 0 ${({ $hasDislike }) => ($hasDislike ? 0 : 8)}px;
     border-radius: ${radii.ratingBar}px;
     background-color: ${({ theme }) => theme.colors.fill};
-`;
-
-const EdgeSpace = styled.View`
-    flex-grow: 0.6;
 `;
 
 export function RatingBar({ track, starInput }: RatingBarProps) {
     const isSyncEnabled = useAppSelector(selectIsSyncEnabled);
     return (
-        <Bar $targetCount={isSyncEnabled ? 7 : 6}>
-            {isSyncEnabled ? <LoveButton track={track} love="dislike" size="large" /> : <EdgeSpace />}
+        <Bar $hasDislike={isSyncEnabled}>
+            {isSyncEnabled && <LoveButton track={track} love="dislike" size="large" />}
             {starInput ?? <TrackStars track={track} size="large" />}
             <LoveButton track={track} love="love" size="large" />
         </Bar>

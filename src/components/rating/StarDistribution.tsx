@@ -7,7 +7,7 @@ import { Touchable } from '../buttons/Touchable';
 import { Chevron } from '../form/ListRow';
 import { Card, Fill, Row } from '../Layout';
 import { ProgressBar } from '../status/ProgressBar';
-import { TimeCaption } from '../Typography';
+import { COMPACT_FONT_SCALE, TimeCaption } from '../Typography';
 import { StarDisplay } from './Stars';
 
 interface StarDistributionProps {
@@ -17,7 +17,7 @@ interface StarDistributionProps {
 }
 
 const DESCENDING_STARS = [5, 4, 3, 2, 1];
-const DIGIT_WIDTH = 9;
+const DIGIT_WIDTH = 11;
 
 const Container = styled(Card)`
     padding: 8px 14px;
@@ -48,7 +48,11 @@ export function StarDistribution({ getTrackCount, onPressBar }: StarDistribution
                 <Fill>
                     <ProgressBar fraction={trackCount / maxCount} height={8} />
                 </Fill>
-                <Count $color="text" $digitCount={formatCount(maxCount).length}>
+                <Count
+                    $color="text"
+                    maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                    $digitCount={formatCount(maxCount).length}
+                >
                     {formatCount(trackCount)}
                 </Count>
                 {onPressBar && <Chevron />}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
+import { MIN_TOUCH_SIZE } from '@/theme';
 import { Row } from '../Layout';
 import { COMPACT_FONT_SCALE, Heading } from '../Typography';
 import { BackButton } from './BackButton';
@@ -18,8 +19,9 @@ const Bar = styled(Row)`
     padding: 0 4px;
 `;
 
-const LeftSlot = styled(Row)`
-    flex: 1;
+/** A wide slot fits two icon buttons or one text button. Both slots are equal, which centers the title. */
+const LeftSlot = styled(Row)<{ $isWide: boolean }>`
+    width: ${({ $isWide }) => ($isWide ? 92 : MIN_TOUCH_SIZE)}px;
 `;
 
 const RightSlot = styled(LeftSlot)`
@@ -27,14 +29,15 @@ const RightSlot = styled(LeftSlot)`
 `;
 
 const TitleSlot = styled.View`
-    max-width: 54%;
+    flex: 1;
     align-items: center;
 `;
 
 export function NavigationBar({ title, left = <BackButton />, right }: NavigationBarProps) {
+    const hasActions = Boolean(right);
     return (
         <Bar>
-            <LeftSlot>{left}</LeftSlot>
+            <LeftSlot $isWide={hasActions}>{left}</LeftSlot>
             <TitleSlot>
                 {typeof title === 'string' ? (
                     <Heading role="heading" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
@@ -44,7 +47,7 @@ export function NavigationBar({ title, left = <BackButton />, right }: Navigatio
                     title
                 )}
             </TitleSlot>
-            <RightSlot>{right}</RightSlot>
+            <RightSlot $isWide={hasActions}>{right}</RightSlot>
         </Bar>
     );
 }

@@ -30,7 +30,11 @@ export function Sheet({ title, message, children }: PropsWithChildren<{ title?: 
                     {title !== undefined && (
                         <Column $gap={6}>
                             <Heading role="heading">{title}</Heading>
-                            {message !== undefined && <BodyText $color="secondaryText">{message}</BodyText>}
+                            {message !== undefined && (
+                                <BodyText $color="secondaryText" style={{ lineHeight: 21 }}>
+                                    {message}
+                                </BodyText>
+                            )}
                         </Column>
                     )}
                     {children}

@@ -5,6 +5,7 @@ import type { ColorName } from '@/theme';
 import { TextButton } from '../buttons/TextButton';
 import { Icon } from '../Icon';
 import { Card, Fill } from '../Layout';
+import { useHasLargeText } from '../screen/useHasLargeText';
 import { Caption, Label } from '../Typography';
 
 interface BannerProps {
@@ -28,9 +29,10 @@ const ActionButton = styled(TextButton)`
 
 /** A problem or a hint inside a screen, with the next step. The default icon is a warning. */
 export function Banner({ title, message, icon = TriangleAlert, iconColor = 'danger', action }: BannerProps) {
+    const hasLargeText = useHasLargeText();
     return (
         <Container aria-live="polite">
-            <Icon icon={icon} size={20} color={iconColor} />
+            {!hasLargeText && <Icon icon={icon} size={20} color={iconColor} />}
             <Fill $gap={2}>
                 <Label>{title}</Label>
                 {message !== undefined && <Caption>{message}</Caption>}

@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { t } from '@/i18n';
 import { MIN_TOUCH_SIZE } from '@/theme';
 import { TextButton } from '../buttons/TextButton';
-import { Card, Fill, Row } from '../Layout';
+import { Card, Row } from '../Layout';
 import { Label } from '../Typography';
 import { ProgressBar } from './ProgressBar';
 
@@ -23,13 +23,16 @@ const Header = styled(Row)`
     margin-right: -12px;
 `;
 
+const ProgressTitle = styled(Label)`
+    flex: 1;
+    margin: 8px 0;
+`;
+
 export function ProgressCard({ title, fraction, onCancel }: ProgressCardProps) {
     return (
         <Container>
             <Header>
-                <Fill>
-                    <Label>{title}</Label>
-                </Fill>
+                <ProgressTitle>{title}</ProgressTitle>
                 {onCancel && <TextButton title={t('common.cancel')} onPress={onCancel} />}
             </Header>
             <View

@@ -8,13 +8,14 @@ import { useAppSelector } from '@/store/hooks';
 import { selectCurrentTrackId } from '@/store/queue/selectors';
 import { selectIsTrackPlayable } from '@/store/tracks/selectors';
 import { radii } from '@/theme';
-import { RowArtwork } from '../artwork/RowArtwork';
+import { Artwork } from '../artwork/Artwork';
 import { Touchable } from '../buttons/Touchable';
 import { Fill, Row } from '../Layout';
 import { LoveButton } from '../rating/LoveButton';
 import { TrackStars } from '../rating/TrackStars';
 import { useHasLargeText } from '../screen/useHasLargeText';
 import { Caption, Label } from '../Typography';
+import { OptionalThumbnail } from './RowParts';
 
 export interface RowAction {
     title: string;
@@ -61,7 +62,11 @@ export const TrackRow = memo(function TrackRow({
     onLongPress,
     caption = track.artist ?? t('common.unknownArtist'),
     captionLineCount = 1,
-    leading = <RowArtwork track={track} />,
+    leading = (
+        <OptionalThumbnail>
+            <Artwork track={track} />
+        </OptionalThumbnail>
+    ),
     trailing,
     isHighlighted,
     screenReaderActions = [],
@@ -70,7 +75,7 @@ export const TrackRow = memo(function TrackRow({
         (state) => isHighlighted ?? selectCurrentTrackId(state) === track.id,
     );
     const isPlayable = useAppSelector((state) => selectIsTrackPlayable(state, track));
-    const isStacked = useHasLargeText() && trailing === undefined;
+    const isStacked = useHasLargeText();
     const details = joinDetails(!isPlayable && t('player.unavailable'), caption);
     const titleColor = isPlayable ? 'text' : 'secondaryText';
     const actions = onLongPress

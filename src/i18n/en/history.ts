@@ -42,6 +42,7 @@ export const history = {
         empty: {
             title: 'No music yet',
             message: 'Add your library or import files, and your ratings are summed up here.',
+            action: 'Go to Library',
         },
     },
 };

@@ -19,7 +19,7 @@ export const lyrics = {
             message:
                 "This file's karaoke text isn't encoded as UTF-8. Search online, or attach an .lrc file.",
         },
-        instrumental: { title: 'Instrumental', message: 'This song has no words.' },
+        instrumental: { title: 'Instrumental', message: 'This track has no words.' },
         notFound: { title: 'No lyrics found', message: 'Try fewer words or another spelling.' },
         unavailable: {
             title: 'Online lyrics unavailable offline',
@@ -36,6 +36,6 @@ export const lyrics = {
     findAutomatically: {
         title: 'Find lyrics automatically',
         caption:
-            'When you open Lyrics for a song that has none, its title, artist and length leave this device for LRCLIB.',
+            'When you open Lyrics for a track that has none, its title, artist and length leave this phone for LRCLIB.',
     },
 };

@@ -28,7 +28,7 @@ export const midi = {
         unreadable: "The file couldn't be copied. If it's in the cloud, download it first.",
     },
     delete: 'Delete %{name}',
-    deleteTitle: 'Delete %{name}?',
+    deleteTitle: 'Delete “%{name}”?',
     deleteMessage: {
         selected: "MIDI files will play with the built-in bank. Your original file isn't affected.",
         unselected: "This removes Starling's copy. Your original file isn't affected.",

@@ -1,5 +1,5 @@
 export const player = {
-    empty: { title: 'Nothing playing', message: 'Pick a song, then rate it with one tap while you listen.' },
+    empty: { title: 'Nothing playing', message: 'Pick a track, then rate it with one tap while you listen.' },
     playingFrom: 'Playing from',
     allMusic: 'All music',
     source: { library: 'Library', file: 'File', midi: 'MIDI' },

@@ -180,6 +180,6 @@ describe('searching', () => {
 
         await typeText('Search 1 file', 'polka');
 
-        expect(screen.getByText('No files found')).toBeOnTheScreen();
+        expect(screen.getByText('No results')).toBeOnTheScreen();
     });
 });

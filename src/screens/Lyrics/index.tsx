@@ -14,7 +14,7 @@ import { LyricsFooter } from './components/LyricsFooter';
 import { LyricsHeader } from './components/LyricsHeader';
 
 /** Fainter than on Now Playing, because text lies on it. */
-const GLOW_STYLE = { top: '-27%', left: '-70%', width: '240%', height: '74%', opacity: 0.5 } as const;
+const GLOW_STYLE = { top: '-27%', left: '-70%', width: '240%', height: '74%', opacity: 0.36 } as const;
 
 export function LyricsScreen() {
     const dispatch = useAppDispatch();

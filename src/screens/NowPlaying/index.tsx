@@ -17,8 +17,8 @@ import { TrackProgress } from './components/TrackProgress';
 import { TrackTitle } from './components/TrackTitle';
 import { TransportControls } from './components/TransportControls';
 
-const Content = styled(Fill)`
-    padding: 4px 32px 0;
+const Content = styled(Fill)<{ $isCompact: boolean }>`
+    padding: 4px ${({ $isCompact }) => ($isCompact ? 28 : 32)}px 0;
 `;
 
 const RatingArea = styled.View`
@@ -35,7 +35,7 @@ function Player({ track }: { track: Track }) {
 
     return (
         <Fill $gap={isCompact ? 0 : 48} style={{ paddingBottom: bottom }}>
-            <Content $gap={gap}>
+            <Content $gap={gap} $isCompact={isCompact}>
                 <FittedArtwork track={track} />
                 <Column
                     $gap={gap}

@@ -1,15 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef } from 'react';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { EmptyState } from '@/components/status/EmptyState';
+import styled from 'styled-components/native';
+import { StrongCaption } from '@/components/Typography';
 import { filterByQuery } from '@/domain/search/search';
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
+import { NoSearchResults } from '@/screens/Library/components/SearchFeedback';
 import { TAB_LIST_PROPS } from '@/screens/Library/tabListProps';
 import { useAppDispatch } from '@/store/hooks';
 import { playTracks } from '@/store/queue/thunks';
 import type { UnreadableFile } from '@/store/unreadableFiles/slice';
+import { PAGE_MARGIN } from '@/theme';
 import { FileRow } from './FileRow';
 import { UnreadableFileRow, UnreadableFilesHeader } from './UnreadableFileRow';
 
@@ -22,6 +24,10 @@ interface FileListProps {
 /** New files arrive at the top, and must not be hidden above the rows that were visible. */
 const SHOW_INSERTED_ROWS = { disabled: true };
 
+const ImportedHeading = styled(StrongCaption)`
+    padding: 12px ${PAGE_MARGIN}px 6px;
+`;
+
 /** The error rows, then the tracks. With a `query`, only the tracks that match it. */
 export function FileList({ tracks, unreadableFiles, query }: FileListProps) {
     const dispatch = useAppDispatch();
@@ -32,6 +38,7 @@ export function FileList({ tracks, unreadableFiles, query }: FileListProps) {
         [query, unreadableFiles, matchingTracks],
     );
     const errorRowCount = items.length - matchingTracks.length;
+    const hasHeadings = errorRowCount > 1;
 
     function setOpenRow(row: SwipeableMethods | null) {
         if (openRow.current !== row) {
@@ -46,8 +53,7 @@ export function FileList({ tracks, unreadableFiles, query }: FileListProps) {
     }
 
     if (query !== '' && items.length === 0) {
-        const message = t('files.noResults.message', { query });
-        return <EmptyState icon={SearchX} title={t('files.noResults.title')} message={message} />;
+        return <NoSearchResults query={query} />;
     }
     return (
         <FlashList<Track | UnreadableFile>
@@ -57,16 +63,21 @@ export function FileList({ tracks, unreadableFiles, query }: FileListProps) {
             getItemType={(item) => ('refusal' in item ? 'error' : 'track')}
             maintainVisibleContentPosition={SHOW_INSERTED_ROWS}
             onScrollBeginDrag={() => setOpenRow(null)}
-            ListHeaderComponent={errorRowCount > 1 ? UnreadableFilesHeader : null}
+            ListHeaderComponent={hasHeadings ? UnreadableFilesHeader : null}
             renderItem={({ item, index }) =>
                 'refusal' in item ? (
                     <UnreadableFileRow file={item} />
                 ) : (
-                    <FileRow
-                        track={item}
-                        onPress={() => playFromIndex(index - errorRowCount)}
-                        setOpenRow={setOpenRow}
-                    />
+                    <>
+                        {hasHeadings && index === errorRowCount && (
+                            <ImportedHeading role="heading">{t('files.imported')}</ImportedHeading>
+                        )}
+                        <FileRow
+                            track={item}
+                            onPress={() => playFromIndex(index - errorRowCount)}
+                            setOpenRow={setOpenRow}
+                        />
+                    </>
                 )
             }
         />

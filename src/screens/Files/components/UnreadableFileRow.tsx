@@ -6,6 +6,7 @@ import { IconButton } from '@/components/buttons/IconButton';
 import { TextButton } from '@/components/buttons/TextButton';
 import { Icon } from '@/components/Icon';
 import { Fill, Row } from '@/components/Layout';
+import { OptionalThumbnail } from '@/components/tracks/RowParts';
 import { Caption, Label, StrongCaption } from '@/components/Typography';
 import { t } from '@/i18n';
 import { useAppDispatch } from '@/store/hooks';
@@ -30,9 +31,11 @@ export function UnreadableFileRow({ file: { name, refusal } }: { file: Unreadabl
     const dispatch = useAppDispatch();
     return (
         <Container $gap={10}>
-            <ArtworkFrame $size={THUMBNAIL_SIZE}>
-                <Icon icon={TriangleAlert} size={20} color="danger" />
-            </ArtworkFrame>
+            <OptionalThumbnail>
+                <ArtworkFrame $size={THUMBNAIL_SIZE}>
+                    <Icon icon={TriangleAlert} size={20} color="danger" />
+                </ArtworkFrame>
+            </OptionalThumbnail>
             <Fill $gap={2} accessible>
                 <Label numberOfLines={1} ellipsizeMode="middle">
                     {name}

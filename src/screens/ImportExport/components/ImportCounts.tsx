@@ -2,13 +2,19 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactElement } from 'react';
-import { ListRow, ListRowContent, type ListRowContentProps } from '@/components/form/ListRow';
+import styled from 'styled-components/native';
+import { CHEVRON_SIZE, ListRow, ListRowContent, type ListRowContentProps } from '@/components/form/ListRow';
 import { Section } from '@/components/form/Section';
 import { useOpenSheet } from '@/components/sheets/SheetProvider';
 import type { ImportPlan } from '@/domain/ratingsFile/planImport';
 import { t } from '@/i18n';
 import { formatCount } from '@/i18n/format';
 import { ConflictsSheet, UnmatchedSheet } from './ImportTrackSheets';
+
+/** Aligns a count with those of the rows that have a chevron. */
+const ChevronSpace = styled.View`
+    width: ${CHEVRON_SIZE}px;
+`;
 
 /** Opens `sheet`, unless there is no track to list. */
 function CountRow({
@@ -20,7 +26,7 @@ function CountRow({
     return sheet && count > 0 ? (
         <ListRow {...rowProps} value={formatCount(count)} onPress={() => openSheet(sheet)} />
     ) : (
-        <ListRowContent {...rowProps} value={formatCount(count)} />
+        <ListRowContent {...rowProps} value={formatCount(count)} accessory={<ChevronSpace />} />
     );
 }
 

@@ -2,9 +2,10 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import type { PropsWithChildren } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { Column, Fill, Row } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { RatingDisplay } from '@/components/rating/RatingDisplay';
 import { ListSheet } from '@/components/sheets/ListSheet';
+import { RowTexts } from '@/components/tracks/RowParts';
 import { Caption, Label, TabLabel } from '@/components/Typography';
 import { getVisibleLove, type RatingEdit } from '@/domain/ratings/rating';
 import type { RatingsFileTrack } from '@/domain/ratingsFile/ratingsFile';
@@ -22,6 +23,7 @@ interface TrackListSheetProps<Item> {
 }
 
 const RowContainer = styled(Row)`
+    flex-wrap: wrap;
     padding: 9px ${PAGE_MARGIN}px;
 `;
 
@@ -32,10 +34,10 @@ const Ratings = styled(Column)`
 function RatedRow({ track, children }: PropsWithChildren<{ track: TrackQuery }>) {
     return (
         <RowContainer $gap={10}>
-            <Fill $gap={2} accessible>
+            <RowTexts>
                 <Label numberOfLines={1}>{track.title}</Label>
                 <Caption numberOfLines={1}>{track.artist ?? t('common.unknownArtist')}</Caption>
-            </Fill>
+            </RowTexts>
             <Ratings $gap={5}>{children}</Ratings>
         </RowContainer>
     );

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Button } from '@/components/buttons/Button';
 import { Icon } from '@/components/Icon';
 import { Fill } from '@/components/Layout';
-import { Label } from '@/components/Typography';
+import { COMPACT_FONT_SCALE, Label } from '@/components/Typography';
 import type { DecodedShare } from '@/domain/sharing/share';
 import { t } from '@/i18n';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -37,9 +37,9 @@ export function SaveButton({ share }: { share: DecodedShare }) {
             <>
                 <Icon icon={Check} size={20} color="accent" strokeWidth={2.2} />
                 <Fill aria-live="polite">
-                    <Label>{t('sharing.import.saved')}</Label>
+                    <Label maxFontSizeMultiplier={COMPACT_FONT_SCALE}>{t('sharing.import.saved')}</Label>
                 </Fill>
-                <Button variant="primary" title={t('sharing.import.open')} onPress={openList} />
+                <Button fillsRow variant="primary" title={t('sharing.import.open')} onPress={openList} />
             </>
         );
     }

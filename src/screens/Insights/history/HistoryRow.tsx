@@ -12,6 +12,7 @@ import { Chevron } from '@/components/form/ListRow';
 import { Icon } from '@/components/Icon';
 import { Fill } from '@/components/Layout';
 import { useOpenSheet } from '@/components/sheets/SheetProvider';
+import { OptionalThumbnail } from '@/components/tracks/RowParts';
 import { Caption, Label } from '@/components/Typography';
 import type { HistoryEntry } from '@/domain/history/history';
 import type { RatingOrigin } from '@/domain/ratings/rating';
@@ -45,12 +46,19 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
     const title = getEntryTitle(entry, useAppSelector(selectRenamedTitles));
     return (
         <Container onPress={() => openSheet(<RevertSheet entry={entry} />)}>
-            <ArtworkFrame $size={THUMBNAIL_SIZE}>
-                <Icon icon={ORIGIN_ICONS[entry.origin]} size={20} color="secondaryText" strokeWidth={1.6} />
-            </ArtworkFrame>
+            <OptionalThumbnail>
+                <ArtworkFrame $size={THUMBNAIL_SIZE}>
+                    <Icon
+                        icon={ORIGIN_ICONS[entry.origin]}
+                        size={20}
+                        color="secondaryText"
+                        strokeWidth={1.6}
+                    />
+                </ArtworkFrame>
+            </OptionalThumbnail>
             <Fill $gap={2}>
                 <Label numberOfLines={1}>{title}</Label>
-                <Caption numberOfLines={1}>{getEntryDetails(entry)}</Caption>
+                <Caption>{getEntryDetails(entry)}</Caption>
             </Fill>
             {entry.trackCount === 1 ? <ValueChange change={entry.firstChange} /> : <Chevron />}
         </Container>

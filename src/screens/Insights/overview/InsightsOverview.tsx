@@ -32,7 +32,7 @@ export function InsightsOverview() {
             >
                 <Button
                     variant="primary"
-                    title={t('player.library')}
+                    title={t('history.insights.empty.action')}
                     onPress={() => navigation.navigate('Library', { screen: 'Songs' })}
                 />
             </EmptyState>

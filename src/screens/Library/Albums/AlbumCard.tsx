@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { Artwork } from '@/components/artwork/Artwork';
 import { Touchable } from '@/components/buttons/Touchable';
 import { Fill, Row } from '@/components/Layout';
-import { Caption, Label } from '@/components/Typography';
+import { Caption, COMPACT_FONT_SCALE, Label } from '@/components/Typography';
 import type { Album } from '@/domain/browse/albums';
 import { findCoverTrack } from '@/domain/browse/trackGroup';
 import { t } from '@/i18n';
@@ -32,11 +32,15 @@ export const AlbumCard = memo(function AlbumCard({ album, width }: { album: Albu
             {coverTrack && <Artwork track={coverTrack} size={width} />}
             <TitleRow $gap={6}>
                 <Fill>
-                    <Label numberOfLines={1}>{title}</Label>
+                    <Label numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                        {title}
+                    </Label>
                 </Fill>
                 <AverageStars summary={summary} />
             </TitleRow>
-            <Caption numberOfLines={1}>{artist}</Caption>
+            <Caption numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                {artist}
+            </Caption>
         </Touchable>
     );
 });

@@ -103,7 +103,7 @@ describe('an album page', () => {
         const { player } = await renderAlbumPage();
         await pressStar('Lichen', 5);
 
-        await pressButton('Quick Rate 1 unrated song');
+        await pressButton('Quick Rate 1 unrated track');
 
         expect(player.state.currentItem?.title).toBe('Canopy');
     });

@@ -20,7 +20,7 @@ async function renderPlaylistPage() {
     await pressButton('New playlist');
     await typeText('Name', 'Mix');
     await pressButton('Create');
-    await pressButton('Add songs');
+    await pressButton('Add tracks');
     await pressButton('Lichen');
     await pressButton('Canopy');
     await pressButton('Close');
@@ -43,13 +43,13 @@ describe("the user's playlist", () => {
 
         await pressButton('Back');
         expect(screen.getByRole('button', { name: 'Road Trip' })).toHaveAccessibilityValue({
-            text: '2 songs',
+            text: '2 tracks',
         });
     });
 
     test('can be reordered', async () => {
         await renderPlaylistPage();
-        await chooseMenuAction('Reorder or remove songs');
+        await chooseMenuAction('Reorder or remove tracks');
 
         fireEvent(screen.getByRole('button', { name: 'Canopy' }), 'accessibilityAction', {
             nativeEvent: { actionName: 'Move up' },
@@ -92,7 +92,7 @@ describe("the user's playlist", () => {
         phone.services.musicLibrary.setSongs(LIBRARY_SONGS.slice(0, 1));
         await advanceTime(RESCAN_DEBOUNCE_MS * 2);
 
-        expect(screen.getByText("1 song isn't on this phone right now")).toBeOnTheScreen();
+        expect(screen.getByText("1 track isn't on this phone right now")).toBeOnTheScreen();
     });
 });
 

@@ -189,7 +189,7 @@ describe('a rated row', () => {
 describe('selection', () => {
     test('rates the selected rows together', async () => {
         const { store } = await renderLibrary();
-        await chooseMenuAction('Select songs');
+        await chooseMenuAction('Select tracks');
         await pressButton('Canopy');
         await pressButton('Lichen');
 
@@ -202,7 +202,7 @@ describe('selection', () => {
     test('"Select all" takes only the search results', async () => {
         await renderLibrary();
         await typeText('Search 3 songs', 'fern');
-        await chooseMenuAction('Select songs');
+        await chooseMenuAction('Select tracks');
 
         await pressButton('Select all');
 
@@ -211,7 +211,7 @@ describe('selection', () => {
 
     test('a second tap deselects a row', async () => {
         await renderLibrary();
-        await chooseMenuAction('Select songs');
+        await chooseMenuAction('Select tracks');
         await pressButton('Canopy');
 
         await pressButton('Canopy');

@@ -1,4 +1,5 @@
 import styled from 'styled-components/native';
+import { useHasLargeText } from '@/components/screen/useHasLargeText';
 import { Banner } from '@/components/status/Banner';
 import { useAppSelector } from '@/store/hooks';
 import { selectLibraryStatus } from '@/store/library/selectors';
@@ -14,11 +15,16 @@ const Container = styled.View`
 export function LibraryAccessBanner() {
     const status = useAppSelector(selectLibraryStatus);
     const prompt = useAccessPrompt();
+    const hasLargeText = useHasLargeText();
     if (status === 'ready') {
         return null;
     }
     const iconColor = status === 'failed' ? 'danger' : 'secondaryText';
+    // The banner does not scroll, so a large message would leave no room for the list.
+    const message = hasLargeText ? undefined : prompt?.message;
     return (
-        <Container>{prompt ? <Banner {...prompt} iconColor={iconColor} /> : <ScanProgressCard />}</Container>
+        <Container>
+            {prompt ? <Banner {...prompt} message={message} iconColor={iconColor} /> : <ScanProgressCard />}
+        </Container>
     );
 }

@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
-import { TimeCaption } from '@/components/Typography';
+import { COMPACT_FONT_SCALE, TimeCaption } from '@/components/Typography';
 import { getAverageStars, type RatingSummary } from '@/domain/browse/ratingSummary';
 import { t } from '@/i18n';
 
@@ -22,7 +22,7 @@ export function AverageStars({ summary }: { summary: RatingSummary | null }) {
         average !== undefined && (
             <Row $gap={3}>
                 <Icon icon={Star} size={12} color="star" isFilled />
-                <TimeCaption>{average}</TimeCaption>
+                <TimeCaption maxFontSizeMultiplier={COMPACT_FONT_SCALE}>{average}</TimeCaption>
             </Row>
         )
     );

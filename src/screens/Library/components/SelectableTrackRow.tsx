@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import styled from 'styled-components/native';
 import { Icon } from '@/components/Icon';
 import { StarDisplay } from '@/components/rating/Stars';
-import { useHasLargeText } from '@/components/screen/useHasLargeText';
 import { TrackRow, type TrackRowProps } from '@/components/tracks/TrackRow';
 import { useAppSelector } from '@/store/hooks';
 import { selectStars } from '@/store/ratings/selectors';
@@ -13,7 +12,7 @@ const Trailing = styled.Pressable`
     align-items: center;
     align-self: stretch;
     gap: 12px;
-    padding: 0 8px;
+    padding: 11px 8px 11px 4px;
 `;
 
 const CheckCircle = styled.View<{ $isChecked: boolean }>`
@@ -30,14 +29,13 @@ const CheckCircle = styled.View<{ $isChecked: boolean }>`
 /** A track row with a check mark in place of the rating controls. */
 export function SelectableTrackRow({ isSelected, ...rowProps }: TrackRowProps & { isSelected: boolean }) {
     const stars = useAppSelector((state) => selectStars(state, rowProps.track.ratingKey));
-    const hasLargeText = useHasLargeText();
     return (
         <TrackRow
             {...rowProps}
             isHighlighted={isSelected}
             trailing={
                 <Trailing aria-hidden tabIndex={-1} onPress={rowProps.onPress}>
-                    {!hasLargeText && <StarDisplay stars={stars} />}
+                    <StarDisplay stars={stars} />
                     <CheckCircle $isChecked={isSelected}>
                         {isSelected && <Icon icon={Check} size={14} color="background" strokeWidth={3} />}
                     </CheckCircle>

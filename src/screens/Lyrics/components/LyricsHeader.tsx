@@ -6,6 +6,7 @@ import { IconButton } from '@/components/buttons/IconButton';
 import { Touchable } from '@/components/buttons/Touchable';
 import { Fill, Row } from '@/components/Layout';
 import { useOpenSheet } from '@/components/sheets/SheetProvider';
+import { OptionalThumbnail } from '@/components/tracks/RowParts';
 import { Caption, COMPACT_FONT_SCALE, Label } from '@/components/Typography';
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
@@ -20,7 +21,7 @@ const Container = styled(Row)`
 `;
 
 const Titles = styled(Fill)`
-    margin: 0 8px 0 12px;
+    margin-right: 8px;
 `;
 
 const SourceChip = styled(Touchable)`
@@ -35,7 +36,9 @@ export function LyricsHeader({ track }: { track: Track }) {
 
     return (
         <Container>
-            <Artwork track={track} size={48} />
+            <OptionalThumbnail>
+                <Artwork track={track} size={48} style={{ marginRight: 12 }} />
+            </OptionalThumbnail>
             <Titles $gap={2}>
                 <Label role="heading" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                     {track.title}

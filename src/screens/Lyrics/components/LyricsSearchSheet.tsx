@@ -1,6 +1,7 @@
+import Search from 'lucide-react-native/icons/search';
 import { useCallback, useState } from 'react';
 import styled from 'styled-components/native';
-import { Button } from '@/components/buttons/Button';
+import { IconButton } from '@/components/buttons/IconButton';
 import { TextField } from '@/components/form/TextField';
 import { Fill, Row } from '@/components/Layout';
 import { ListSheet } from '@/components/sheets/ListSheet';
@@ -12,7 +13,7 @@ import { t } from '@/i18n';
 import { createSearchText, type OnlineLyrics } from '@/services/lyricsProvider/LyricsProvider';
 import { useAppDispatch } from '@/store/hooks';
 import { cacheOnlineLyrics, searchOnlineLyrics } from '@/store/lyricsSearch/thunks';
-import { PAGE_MARGIN } from '@/theme';
+import { PAGE_MARGIN, radii } from '@/theme';
 import { LyricsMessage } from './LyricsMessage';
 import { LyricsResults } from './LyricsResults';
 
@@ -23,8 +24,11 @@ const Form = styled(Row)`
     padding: 4px ${PAGE_MARGIN}px 8px;
 `;
 
-const SubmitButton = styled(Button)`
-    min-height: 48px;
+const SubmitButton = styled(IconButton)`
+    width: 48px;
+    height: 48px;
+    border-radius: ${radii.control}px;
+    background-color: ${({ theme }) => theme.colors.text};
 `;
 
 /** Searches for `initialText` at once. A new search discards the answer to the one before it. */
@@ -66,8 +70,9 @@ export function LyricsSearchSheet({ track }: { track: Track }) {
                     />
                 </Fill>
                 <SubmitButton
-                    variant="primary"
-                    title={t('lyrics.search.submit')}
+                    icon={Search}
+                    color="background"
+                    label={t('lyrics.search.submit')}
                     disabled={!canSubmit}
                     onPress={submitSearch}
                 />

@@ -16,7 +16,7 @@ function QueueSource() {
     return (
         sourceName !== null && (
             <>
-                <TabLabel>{t('player.playingFrom')}</TabLabel>
+                <TabLabel $color="text">{t('player.playingFrom')}</TabLabel>
                 <StrongCaption $color="text" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                     {sourceName}
                 </StrongCaption>

@@ -21,8 +21,8 @@ export function SessionProgress() {
     return (
         <Container $gap={6}>
             <Counts>
-                <TimeCaption>{t('quickRate.ratedCount', { count: ratedCount })}</TimeCaption>
-                <TimeCaption>
+                <TimeCaption $color="text">{t('quickRate.ratedCount', { count: ratedCount })}</TimeCaption>
+                <TimeCaption $color="text">
                     {t('quickRate.remainingCount', { count: trackCount - currentIndex })}
                 </TimeCaption>
             </Counts>

@@ -1,27 +1,35 @@
 import styled from 'styled-components/native';
 import { Touchable } from '@/components/buttons/Touchable';
-import { Card, Column } from '@/components/Layout';
+import { Card, Column, Row } from '@/components/Layout';
+import { useIsNarrowScreen } from '@/components/screen/useIsNarrowScreen';
 import { Caption, StrongCaption } from '@/components/Typography';
 import { t } from '@/i18n';
 import { DayBadge } from '@/screens/Schedules/components/DayBadge';
 import { formatWeekday, WEEKDAYS } from '@/screens/Schedules/weekdays';
 import { MIN_TOUCH_SIZE } from '@/theme';
 
-/** On a narrow phone the card grows into the page margins, so that every target keeps its full size. */
-const Days = styled(Card)`
-    flex-direction: row;
+/** On a narrow phone the row grows into the page margins, so that every target keeps its full size. */
+const Days = styled(Row)`
     align-self: center;
+    justify-content: space-between;
     width: 100%;
     min-width: ${WEEKDAYS.length * MIN_TOUCH_SIZE}px;
 `;
 
 const DayButton = styled(Touchable)`
-    flex: 1;
+    width: ${MIN_TOUCH_SIZE}px;
+    height: ${MIN_TOUCH_SIZE}px;
     align-items: center;
-    padding: 10px 0;
+    justify-content: center;
+`;
+
+const DayBackground = styled(Card)`
+    border-radius: ${MIN_TOUCH_SIZE / 2}px;
 `;
 
 export function DaySelector({ days, onChange }: { days: number[]; onChange: (days: number[]) => void }) {
+    const badgeSize = useIsNarrowScreen() ? 32 : MIN_TOUCH_SIZE;
+
     function toggleDay(day: number) {
         onChange(days.includes(day) ? days.filter((otherDay) => otherDay !== day) : [...days, day].sort());
     }
@@ -38,7 +46,9 @@ export function DaySelector({ days, onChange }: { days: number[]; onChange: (day
                         aria-checked={days.includes(day)}
                         onPress={() => toggleDay(day)}
                     >
-                        <DayBadge day={day} isSelected={days.includes(day)} size={36} />
+                        <DayBackground>
+                            <DayBadge day={day} isSelected={days.includes(day)} size={badgeSize} />
+                        </DayBackground>
                     </DayButton>
                 ))}
             </Days>

@@ -2,7 +2,7 @@ import styled from 'styled-components/native';
 import { Artwork } from '@/components/artwork/Artwork';
 import { Fill, Row } from '@/components/Layout';
 import { RatingDisplay } from '@/components/rating/RatingDisplay';
-import { Caption, Label } from '@/components/Typography';
+import { Caption, COMPACT_FONT_SCALE, Label } from '@/components/Typography';
 import type { RankedTrack } from '@/domain/sharing/rankTracks';
 
 const Container = styled(Row)`
@@ -18,11 +18,19 @@ export function RankedTrackRow({
         <Container $gap={10}>
             <Artwork track={track} size={38} />
             <Fill>
-                <Label numberOfLines={1} allowFontScaling={allowFontScaling}>
+                <Label
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                    allowFontScaling={allowFontScaling}
+                >
                     {item.title}
                 </Label>
                 {item.artist !== '' && (
-                    <Caption numberOfLines={1} allowFontScaling={allowFontScaling}>
+                    <Caption
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                        allowFontScaling={allowFontScaling}
+                    >
                         {item.artist}
                     </Caption>
                 )}

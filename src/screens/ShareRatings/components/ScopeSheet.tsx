@@ -1,5 +1,6 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Music from 'lucide-react-native/icons/music';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Star from 'lucide-react-native/icons/star';
 import { RadioRow } from '@/components/form/RadioRow';
 import { Section } from '@/components/form/Section';
@@ -55,7 +56,7 @@ export function ScopeSheet({ scope, trackId = scope.trackId, onChange }: ScopeSh
                     {playlists.map(({ kind, id, name }) => (
                         <RadioRow
                             key={`${kind}:${id}`}
-                            icon={ListMusic}
+                            icon={kind === 'smart' ? Sparkles : ListMusic}
                             title={name}
                             isSelected={scope.playlist?.kind === kind && scope.playlist.id === id}
                             onPress={() => chooseScope({ playlist: { kind, id } })}

@@ -17,7 +17,7 @@ interface ShareOptionsProps {
 }
 
 const ScopeValue = styled.View`
-    max-width: 70%;
+    max-width: 63%;
 `;
 
 export function ShareOptions({ scope, label, onChooseScope, onLabelChange }: ShareOptionsProps) {

@@ -31,7 +31,7 @@ const Container = styled(Column)`
 const Tile = styled(Touchable)<{ $isActive: boolean }>`
     flex: 1;
     align-self: stretch;
-    padding: 10px 12px;
+    padding: 10px 4px 10px 12px;
     border-radius: ${radii.card}px;
     background-color: ${({ theme, $isActive }) => theme.colors[$isActive ? 'accentFill' : 'fill']};
 `;

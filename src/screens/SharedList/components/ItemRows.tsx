@@ -2,9 +2,10 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import styled from 'styled-components/native';
 import { ArtworkFrame, THUMBNAIL_SIZE } from '@/components/artwork/Artwork';
 import { Icon } from '@/components/Icon';
-import { Column, Fill, Row } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { RatingDisplay } from '@/components/rating/RatingDisplay';
 import { useOpenSheet } from '@/components/sheets/SheetProvider';
+import { OptionalThumbnail, RowTexts } from '@/components/tracks/RowParts';
 import { TrackRow } from '@/components/tracks/TrackRow';
 import { Caption, Label, TabLabel } from '@/components/Typography';
 import { getVisibleLove, type RatingValues } from '@/domain/ratings/rating';
@@ -20,7 +21,7 @@ import { TrackActionsSheet } from '../../sheets/TrackActionsSheet';
 const Ratings = styled(Column)`
     align-items: flex-end;
     gap: 5px;
-    padding: 0 4px;
+    padding: 4px;
 `;
 
 const NotFoundLabel = styled(TabLabel)`
@@ -29,6 +30,7 @@ const NotFoundLabel = styled(TabLabel)`
 
 /** Aligns with a `TrackRow`. */
 const MissingRow = styled(Row)`
+    flex-wrap: wrap;
     padding: 8px 12px 8px ${PAGE_MARGIN}px;
 `;
 
@@ -80,15 +82,17 @@ export function FoundItemRow({
 export function MissingItemRow({ item }: { item: SharedItem }) {
     return (
         <MissingRow $gap={10}>
-            <ArtworkFrame $size={THUMBNAIL_SIZE}>
-                <Icon icon={CircleDashed} size={18} color="outline" />
-            </ArtworkFrame>
-            <Fill $gap={2} accessible>
+            <OptionalThumbnail>
+                <ArtworkFrame $size={THUMBNAIL_SIZE}>
+                    <Icon icon={CircleDashed} size={18} color="outline" />
+                </ArtworkFrame>
+            </OptionalThumbnail>
+            <RowTexts>
                 <Label numberOfLines={1} $color="secondaryText">
                     {item.title}
                 </Label>
                 <Caption numberOfLines={1}>{item.artist || t('common.unknownArtist')}</Caption>
-            </Fill>
+            </RowTexts>
             <Ratings>
                 <SenderRating item={item} />
                 <NotFoundLabel>{t('sharing.comparison.notFound')}</NotFoundLabel>

@@ -33,7 +33,7 @@ export function QueueSheet() {
     return (
         <ListSheet
             title={t('player.queue.title')}
-            caption={trackIds.length > 0 ? joinDetails(sourceName, position) : t('player.empty.title')}
+            caption={trackIds.length > 0 ? joinDetails(position, sourceName) : t('player.empty.title')}
             action={
                 <TextButton
                     title={t(isEditing ? 'common.done' : 'common.edit')}

@@ -1,6 +1,7 @@
 import { processInChunks } from '../async/processInChunks';
 import { groupInChunks } from '../collections/groupInChunks';
 import type { Searchable } from '../search/scanItems';
+import { prepareScan } from '../search/scanItems';
 import { listWords } from '../search/search';
 import type { Track } from '../tracks/track';
 import { createAlbum, getAlbumId, type Album } from './albums';
@@ -35,7 +36,9 @@ async function indexList<Item extends Titled & Searchable>(
 ): Promise<IndexedList<Item>> {
     const words = new Set<string>();
     await processInChunks(items, (chunk) => listWords(chunk).forEach((word) => words.add(word)));
-    return { items: await sortByTitle(items), vocabulary: Array.from(words) };
+    const sortedItems = await sortByTitle(items);
+    await prepareScan(sortedItems);
+    return { items: sortedItems, vocabulary: Array.from(words) };
 }
 
 async function indexGroups<Group extends TrackGroup>(

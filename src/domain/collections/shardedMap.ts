@@ -14,8 +14,15 @@ export type ShardedMap<Value> = Readonly<Record<string, Readonly<Shard<Value>>>>
 /** A key and its new value. `undefined` deletes the entry. */
 export type EntryUpdate<Value> = readonly [key: string, value: Value | undefined];
 
+const lastLookup = { key: '', shardIndex: hashText('') % SHARD_COUNT };
+
+/** Remembers the last key, because one rating is looked up in several maps in a row. */
 export function getShardIndex(key: string): number {
-    return hashText(key) % SHARD_COUNT;
+    if (key !== lastLookup.key) {
+        lastLookup.key = key;
+        lastLookup.shardIndex = hashText(key) % SHARD_COUNT;
+    }
+    return lastLookup.shardIndex;
 }
 
 export function getEntry<Value>(map: ShardedMap<Value>, key: string): Value | undefined {

@@ -45,14 +45,16 @@ export function sortDescending<Item>(items: readonly Item[], getValue: (item: It
     );
 }
 
-/** `sortDescending` for a long list: it yields to the event loop between chunks. */
+/** `sortDescending` for a long list: it yields between chunks. It omits an item whose value is `null`. */
 export async function sortDescendingInChunks<Item>(
     items: readonly Item[],
-    getValue: (item: Item) => number,
+    getValue: (item: Item) => number | null,
     chunkSize?: number,
 ): Promise<Item[]> {
     const itemsByValue = await groupInChunks(items, getValue, chunkSize);
-    const values = await sortValuesDescendingInChunks(Array.from(itemsByValue.keys()));
+    const values = await sortValuesDescendingInChunks(
+        Array.from(itemsByValue.keys()).filter((value) => value !== null),
+    );
     let sortedItems: Item[] = [];
     await processInChunks(values, (chunk) => {
         sortedItems = sortedItems.concat(...chunk.map((value) => itemsByValue.get(value) ?? []));

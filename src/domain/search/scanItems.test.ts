@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { PROPERTY_OPTIONS } from '@dev/testing/arbitraries';
-import { scanItems } from './scanItems';
+import { prepareScan, scanItems } from './scanItems';
 
 test('a scan equals testing each item', () => {
     const itemArbitrary = fc.record({
@@ -14,4 +14,12 @@ test('a scan equals testing each item', () => {
         }),
         PROPERTY_OPTIONS,
     );
+});
+
+test('a list that was prepared in chunks has the same matches', async () => {
+    const items = Array.from({ length: 5000 }, (_, index) => ({ searchText: `song ${index}` }));
+
+    await prepareScan(items);
+
+    expect(scanItems(items, '99')).toEqual(items.filter(({ searchText }) => searchText.includes('99')));
 });

@@ -2,7 +2,6 @@ import { matchesSource } from '../browse/sourceFilter';
 import { compareTitles } from '../browse/titleOrder';
 import type { TrackLookup } from '../browse/trackLookup';
 import { createSortValueReader } from '../browse/trackSorts';
-import { filterInChunks } from '../collections/filterInChunks';
 import { findLowerBound, sortDescendingInChunks } from '../collections/sorting';
 import { hashText } from '../text/hashText';
 import type { Track } from '../tracks/track';
@@ -50,14 +49,11 @@ export function compileCriteria(criteria: Criteria, lookup: TrackLookup, nowMs: 
 }
 
 /** Returns every matching track, sorted. `tracksByTitle` must be in the order of `compareTitles`. */
-export async function findMatches(
+export function findMatches(
     tracksByTitle: readonly Track[],
-    criteria: CompiledCriteria,
+    { isMatch, getSortValue }: CompiledCriteria,
 ): Promise<Track[]> {
-    return sortDescendingInChunks(
-        await filterInChunks(tracksByTitle, criteria.isMatch),
-        criteria.getSortValue,
-    );
+    return sortDescendingInChunks(tracksByTitle, (track) => (isMatch(track) ? getSortValue(track) : null));
 }
 
 function findSortedIndex(

@@ -1,5 +1,3 @@
-import { hasSameItems, splitIntoChunks } from '@/domain/collections/arrays';
-
 /**
  * The storage format. `state[slice][entry]` is the JSON row `slice/entry`. An array is split into the rows
  * `slice/entry/0`, `slice/entry/1` and so on, because Android reads no value above about 2 MB. Its last
@@ -26,19 +24,41 @@ function formatRowKey(sliceName: string, entryKey: string): string {
     return `${sliceName}/${encodeURIComponent(entryKey)}`;
 }
 
-function splitEntry(rowKey: string, value: unknown): Map<string, unknown> {
+function listRowKeys(entryRowKey: string, value: unknown): string[] {
     if (!Array.isArray(value)) {
-        return new Map(value === undefined ? [] : [[rowKey, value]]);
+        return value === undefined ? [] : [entryRowKey];
     }
-    const chunks = splitIntoChunks(value, ITEMS_PER_CHUNK);
-    if (value.length % ITEMS_PER_CHUNK === 0) {
-        chunks.push([]);
-    }
-    return new Map(chunks.map((chunk, chunkIndex) => [`${rowKey}/${chunkIndex}`, chunk]));
+    const chunkCount = Math.floor(value.length / ITEMS_PER_CHUNK) + 1;
+    return Array.from({ length: chunkCount }, (_, chunkIndex) => `${entryRowKey}/${chunkIndex}`);
 }
 
-function isSameRow(left: unknown, right: unknown): boolean {
-    return left === right || (Array.isArray(left) && Array.isArray(right) && hasSameItems(left, right));
+/** Compares in place, because each step of a large import appends to an array of up to 200,000 items. */
+function hasSameChunk(previous: unknown, current: unknown[], start: number): boolean {
+    if (!Array.isArray(previous) || start > previous.length) {
+        return false;
+    }
+    const end = Math.min(start + ITEMS_PER_CHUNK, Math.max(previous.length, current.length));
+    for (let index = start; index < end; index++) {
+        if (previous[index] !== current[index]) {
+            return false;
+        }
+    }
+    return true;
+}
+
+/** Adds the rows of one changed entry to `changes`. */
+function diffEntry(changes: RowChanges, entryRowKey: string, previous: unknown, current: unknown): void {
+    const currentKeys = listRowKeys(entryRowKey, current);
+    currentKeys.forEach((key, chunkIndex) => {
+        const start = chunkIndex * ITEMS_PER_CHUNK;
+        if (!Array.isArray(current)) {
+            changes.writtenRows[key] = JSON.stringify(current);
+        } else if (!hasSameChunk(previous, current, start)) {
+            changes.writtenRows[key] = JSON.stringify(current.slice(start, start + ITEMS_PER_CHUNK));
+        }
+    });
+    const keptKeys = new Set(currentKeys);
+    changes.removedKeys.push(...listRowKeys(entryRowKey, previous).filter((key) => !keptKeys.has(key)));
 }
 
 function listChangedProperties<Value>(
@@ -56,14 +76,7 @@ export function diffRows(previous: StoredState, current: StoredState): RowChange
         const currentSlice = current[sliceName] ?? {};
         for (const entryKey of listChangedProperties(previousSlice, currentSlice)) {
             const rowKey = formatRowKey(sliceName, entryKey);
-            const previousRows = splitEntry(rowKey, previousSlice[entryKey]);
-            const currentRows = splitEntry(rowKey, currentSlice[entryKey]);
-            for (const [key, value] of currentRows) {
-                if (!isSameRow(previousRows.get(key), value)) {
-                    changes.writtenRows[key] = JSON.stringify(value);
-                }
-            }
-            changes.removedKeys.push(...[...previousRows.keys()].filter((key) => !currentRows.has(key)));
+            diffEntry(changes, rowKey, previousSlice[entryKey], currentSlice[entryKey]);
         }
     }
     return changes;

@@ -1,4 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
+import { createTaskQueue } from '@/domain/async/createTaskQueue';
 import { getEntry, listValues } from '@/domain/collections/shardedMap';
 import { deriveRatingLinks } from '@/domain/ratings/deriveRatingLinks';
 import { selectLibraryTracks } from '../library/selectors';
@@ -23,18 +24,25 @@ function addsForeignRecord(action: UnknownAction, previousState: RootState): boo
 }
 
 export function addRatingLinkListeners(startListening: StartListening): void {
+    // Each derivation indexes the whole library, and a slow merge requests one for each of its chunks.
+    const enqueueTask = createTaskQueue();
+
     startListening({
         predicate: (action, state, previousState) =>
             haveTracksChanged(action, state, previousState) || addsForeignRecord(action, previousState),
-        effect: async (_action, { cancelActiveListeners, delay, dispatch, getState, pause }) => {
+        effect: async (_action, { cancelActiveListeners, delay, dispatch, getState, throwIfCancelled }) => {
             cancelActiveListeners();
             await delay(DEBOUNCE_MS);
-            const state = getState();
-            const links = await pause(deriveRatingLinks(listValues(state.ratings), selectAllTracks(state)));
-            if (links.size > 0 || state.ratingLinks.size > 0) {
-                dispatch(ratingLinksDerived(links));
-            }
-            dispatch(libraryTracksLinked(selectLibraryTracks(state)));
+            await enqueueTask(async () => {
+                throwIfCancelled();
+                const state = getState();
+                const links = await deriveRatingLinks(listValues(state.ratings), selectAllTracks(state));
+                throwIfCancelled();
+                if (links.size > 0 || state.ratingLinks.size > 0) {
+                    dispatch(ratingLinksDerived(links));
+                }
+                dispatch(libraryTracksLinked(selectLibraryTracks(state)));
+            });
         },
     });
 }

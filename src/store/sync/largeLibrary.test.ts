@@ -63,7 +63,7 @@ test('a first sync reports progress for each chunk of each phase', async () => {
     await jest.advanceTimersByTimeAsync(PUSH_DEADLINE_MS);
 
     expect([...reports].join(', ')).toMatch(
-        /^download 0, download 0\.5, download 1, (merge 0\.\d+, )+merge 1, upload 0, upload 0\.5$/,
+        /^download 0, download 0\.5, download 1, (merge 0\.\d+, )+merge 1, upload 0(, upload 0\.\d+){3}$/,
     );
     expect(listValues(store.getState().ratings)).toHaveLength(8000);
 });

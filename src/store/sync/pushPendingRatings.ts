@@ -7,10 +7,13 @@ import { pushSucceeded, syncProgressed } from '../syncActivity/slice';
 import { selectPendingRatings } from './selectors';
 import { advanceCursor, type SyncSession } from './syncSession';
 
+/** Encoding a full file, and storing its records as synced, would each delay a tap. */
+const RECORDS_PER_PUSH = MAX_RECORDS_PER_FILE / 2;
+
 /** Pushes the records that are pending now. One that changes during the push stays pending. */
 export async function pushPendingRatings(session: SyncSession): Promise<void> {
     const { dispatch, getState } = session;
-    const chunks = splitIntoChunks(selectPendingRatings(getState()), MAX_RECORDS_PER_FILE);
+    const chunks = splitIntoChunks(selectPendingRatings(getState()), RECORDS_PER_PUSH);
     if (chunks.length === 0) {
         return;
     }

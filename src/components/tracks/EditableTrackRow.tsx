@@ -30,6 +30,9 @@ export function EditableTrackRow({
                 size={20}
                 color="secondaryText"
                 label={t('common.reorder.handle', { title: rowProps.track.title })}
+                // A screen reader's tap ends before the drag starts, which would leave the list unable to scroll.
+                accessible={false}
+                importantForAccessibility="no"
                 onPressIn={startDrag}
             />
         </>

@@ -30,12 +30,25 @@ export function FileRow({ track, onPress, setOpenRow }: FileRowProps) {
     const { colors } = useTheme();
     const openSheet = useOpenSheet();
     const swipeable = useRef<SwipeableMethods>(null);
+    const wasSwiped = useRef(false);
     const watchAction = useWatchAction(track);
     const actions = useFileActions(track, watchAction);
     const formatName = track.format && t(`files.format.${track.format}`);
 
     // The list recycles rows, and the next track must not inherit an open one.
-    useEffect(() => swipeable.current?.reset(), [track.id]);
+    useEffect(() => {
+        if (wasSwiped.current) {
+            wasSwiped.current = false;
+            swipeable.current?.reset();
+            // `reset` leaves the tap-to-close gesture enabled, which cancels every press on the row.
+            swipeable.current?.close();
+        }
+    }, [track.id]);
+
+    function handleSwipeStart() {
+        wasSwiped.current = true;
+        setOpenRow(swipeable.current);
+    }
 
     function showActions() {
         setOpenRow(null);
@@ -48,7 +61,7 @@ export function FileRow({ track, onPress, setOpenRow }: FileRowProps) {
             hitSlop={SWIPE_HIT_SLOP}
             overshootRight={false}
             rightThreshold={40}
-            onSwipeableOpenStartDrag={() => setOpenRow(swipeable.current)}
+            onSwipeableOpenStartDrag={handleSwipeStart}
             childrenContainerStyle={{ backgroundColor: colors.background }}
             renderRightActions={(_progress, _translation, { close }) => (
                 <SwipeButtons actions={actions} closeRow={close} />

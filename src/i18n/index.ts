@@ -11,7 +11,7 @@ type MessageKeys<Messages> = {
         : `${Key}.${MessageKeys<Messages[Key]>}`;
 }[keyof Messages & string];
 
-export type TranslationKey = MessageKeys<typeof en>;
+type TranslationKey = MessageKeys<typeof en>;
 
 const i18n = new I18n({ en });
 

@@ -1,13 +1,15 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PlaylistReference } from '@/domain/playlists/playlistReference';
-import type { LibraryTabParams, SmartPlaylistEditorParams } from './Library/routes';
+import type { TemplateName } from '@/domain/smartPlaylists/templates';
+import type { LibraryTabParams } from './Library/routes';
 
 export type RootStackParams = {
     NowPlaying: undefined;
     Lyrics: undefined;
     Library: NavigatorScreenParams<LibraryTabParams>;
-    SmartPlaylistEditor: SmartPlaylistEditorParams;
+    /** With neither parameter, the editor starts a blank playlist. */
+    SmartPlaylistEditor: { smartPlaylistId?: string; templateName?: TemplateName };
     QuickRate: undefined;
     Settings: undefined;
     Sync: undefined;

@@ -11,7 +11,7 @@ import { useArtworkUrl, type ArtworkTrack } from './useArtworkUrl';
 export const THUMBNAIL_SIZE = 44;
 const MAX_THUMBNAIL_SIZE = 64;
 
-/** A rounded square for artwork, or for an icon in its place. */
+/** A rounded square for artwork, or for an icon that replaces it. */
 export const ArtworkFrame = styled.View<{ $size: number }>`
     width: ${({ $size }) => $size}px;
     height: ${({ $size }) => $size}px;

@@ -4,7 +4,7 @@ import type { ProgressOptions } from '@/domain/files/fileChunks';
 
 type FileTaskName = 'export' | 'backup' | 'readBackup' | 'restore';
 
-export type FileTaskState =
+type FileTaskState =
     | { status: 'idle' }
     | { status: 'running'; name: FileTaskName; fraction: number }
     | { status: 'failed'; name: FileTaskName; reason: BackupErrorReason | 'fileError' };

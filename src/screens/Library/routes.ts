@@ -1,7 +1,6 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PlaylistReference } from '@/domain/playlists/playlistReference';
-import type { TemplateName } from '@/domain/smartPlaylists/templates';
 
 /** Every tab is a stack of these routes, so that a page keeps the tab bar and returns to where it opened. */
 export type TabStackParams = {
@@ -11,15 +10,9 @@ export type TabStackParams = {
     Playlist: PlaylistReference;
 };
 
-export type TabName = 'Songs' | 'Albums' | 'Artists' | 'Playlists' | 'Files';
+type TabName = 'Songs' | 'Albums' | 'Artists' | 'Playlists' | 'Files';
 
 export type LibraryTabParams = Record<TabName, NavigatorScreenParams<TabStackParams> | undefined>;
-
-/** With neither parameter, the editor starts a blank playlist. */
-export interface SmartPlaylistEditorParams {
-    smartPlaylistId?: string;
-    templateName?: TemplateName;
-}
 
 export type TabScreenProps<Name extends keyof TabStackParams> = NativeStackScreenProps<TabStackParams, Name>;
 

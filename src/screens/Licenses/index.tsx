@@ -4,9 +4,8 @@ import { Section } from '@/components/form/Section';
 import { NavigationBar } from '@/components/screen/NavigationBar';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
-import { ListSheet } from '@/components/sheets/ListSheet';
 import { useOpenSheet } from '@/components/sheets/SheetProvider';
-import { Caption } from '@/components/Typography';
+import { TextSheet } from '@/components/sheets/TextSheet';
 import { t } from '@/i18n';
 import type { License } from './license';
 
@@ -14,17 +13,7 @@ function LicenseRow({ packageName, licenseName, text }: License) {
     const openSheet = useOpenSheet();
     const caption = licenseName ?? t('settings.about.ownLicense');
 
-    function showText() {
-        openSheet(
-            <ListSheet title={packageName} caption={caption}>
-                <ScrollContent>
-                    <Caption selectable $color="text">
-                        {text}
-                    </Caption>
-                </ScrollContent>
-            </ListSheet>,
-        );
-    }
+    const showText = () => openSheet(<TextSheet title={packageName} caption={caption} text={text} />);
 
     return text === '' ? (
         <ListRowContent title={packageName} caption={caption} />

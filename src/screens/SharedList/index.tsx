@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { useMemo } from 'react';
+import { TAB_LIST_PROPS } from '@/components/lists/listProps';
 import { NavigationBar } from '@/components/screen/NavigationBar';
 import { Screen } from '@/components/screen/Screen';
 import { LoadingState } from '@/components/status/LoadingState';
@@ -13,7 +14,6 @@ import { CollectionHeader } from '../Library/collection/CollectionHeader';
 import { MissingPage } from '../Library/collection/MissingPage';
 import { MenuButton } from '../Library/components/MenuButton';
 import { useDeleteAction } from '../Library/PlaylistPage/playlistActions';
-import { TAB_LIST_PROPS } from '../Library/tabListProps';
 import { useAddActions } from '../sheets/TrackActionsSheet/useAddActions';
 import { ComparisonList } from './components/ComparisonList';
 import { ShareHeader } from './components/ShareHeader';

@@ -9,7 +9,9 @@ import { useAppDispatch, useAppStore } from '@/store/hooks';
 import { noticeShown } from '@/store/notice/slice';
 import { smartPlaylistStored } from '@/store/smartPlaylists/slice';
 import type { RootState } from '@/store/types';
-import type { SmartPlaylistEditorParams } from '../Library/routes';
+import type { RootStackParams } from '../routes';
+
+type SmartPlaylistEditorParams = RootStackParams['SmartPlaylistEditor'];
 
 function getInitialPlaylist(
     state: RootState,

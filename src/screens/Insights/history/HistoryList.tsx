@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns/isSameDay';
 import Clock from 'lucide-react-native/icons/clock';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { SafeAreaList } from '@/components/lists/SafeAreaList';
 import { EmptyState } from '@/components/status/EmptyState';
 import { StrongCaption } from '@/components/Typography';
 import type { HistoryEntry } from '@/domain/history/history';
@@ -18,7 +17,6 @@ const DayHeading = styled(StrongCaption)`
 `;
 
 export function HistoryList() {
-    const { bottom } = useSafeAreaInsets();
     const entries = useAppSelector(selectVisibleHistoryEntries);
 
     function renderEntry({ item: entry, index }: { item: HistoryEntry; index: number }) {
@@ -37,13 +35,5 @@ export function HistoryList() {
             <EmptyState icon={Clock} title={t('history.empty.title')} message={t('history.empty.message')} />
         );
     }
-    return (
-        <FlashList
-            data={entries}
-            keyExtractor={(entry) => entry.id}
-            renderItem={renderEntry}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={{ paddingBottom: bottom + 16 }}
-        />
-    );
+    return <SafeAreaList data={entries} keyExtractor={(entry) => entry.id} renderItem={renderEntry} />;
 }

@@ -1,5 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaList } from '@/components/lists/SafeAreaList';
 import { ListSheet } from '@/components/sheets/ListSheet';
 import { TrackRow } from '@/components/tracks/TrackRow';
 import type { Track } from '@/domain/tracks/track';
@@ -7,16 +6,14 @@ import { t } from '@/i18n';
 import { useAppDispatch } from '@/store/hooks';
 import { playTracks } from '@/store/queue/thunks';
 
-/** The tracks behind a figure. They play and rate in place. */
+/** Lists the tracks that one statistic counts, as rows that play and rate. */
 export function TracksSheet({ title, tracks }: { title: string; tracks: readonly Track[] }) {
     const dispatch = useAppDispatch();
-    const { bottom } = useSafeAreaInsets();
     return (
         <ListSheet title={title} caption={t('history.trackCount', { count: tracks.length })}>
-            <FlashList
+            <SafeAreaList
                 data={tracks}
                 keyExtractor={(track) => track.id}
-                contentContainerStyle={{ paddingBottom: bottom + 16 }}
                 renderItem={({ item, index }) => (
                     <TrackRow
                         track={item}

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import Music from 'lucide-react-native/icons/music';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { SearchField } from '@/components/form/SearchField';
+import { SafeAreaList } from '@/components/lists/SafeAreaList';
 import { ListSheet } from '@/components/sheets/ListSheet';
 import { EmptyState } from '@/components/status/EmptyState';
 import { searchItems } from '@/domain/search/search';
@@ -14,7 +14,6 @@ import { selectUserTrackIds } from '@/store/playlists/selectors';
 import { addPlaylistTracks, removePlaylistTrack } from '@/store/playlists/thunks';
 import { CorrectionNote, NoSearchResults } from '../components/SearchFeedback';
 import { SelectableTrackRow } from '../components/SelectableTrackRow';
-import { FIXED_SCROLL_OFFSET, TAB_LIST_PROPS } from '../tabListProps';
 
 function SongPicker({ playlistId, trackIds }: { playlistId: string; trackIds: readonly string[] }) {
     const dispatch = useAppDispatch();
@@ -44,10 +43,8 @@ function SongPicker({ playlistId, trackIds }: { playlistId: string; trackIds: re
             />
             <CorrectionNote correctedQuery={results.correctedQuery} />
             {results.items.length > 0 ? (
-                <FlashList
+                <SafeAreaList
                     key={appliedQuery}
-                    {...TAB_LIST_PROPS}
-                    maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
                     data={results.items}
                     renderItem={({ item }) => (
                         <SelectableTrackRow

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { Chip } from '@/components/buttons/Chip';
 import { SearchField } from '@/components/form/SearchField';
+import { TAB_LIST_PROPS } from '@/components/lists/listProps';
 import { LargeTitleBar } from '@/components/screen/LargeTitleBar';
 import { Screen } from '@/components/screen/Screen';
 import { ActionSheet } from '@/components/sheets/ActionSheet';
@@ -14,7 +15,6 @@ import { useAppSelector } from '@/store/hooks';
 import { selectPlaylistResults } from '@/store/playlists/selectors';
 import { LibraryAccessBanner } from '../access/LibraryAccessBanner';
 import { CorrectionNote, NoSearchResults } from '../components/SearchFeedback';
-import { FIXED_SCROLL_OFFSET, TAB_LIST_PROPS } from '../tabListProps';
 import { EntryRow } from './EntryRow';
 import { listEntries } from './listEntries';
 import { useCreateActions, useTemplateActions } from './useCreateActions';
@@ -61,7 +61,6 @@ export function PlaylistsTab() {
             {entries.length > 0 ? (
                 <FlashList
                     {...TAB_LIST_PROPS}
-                    maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
                     data={entries}
                     getItemType={(entry) => entry.type}
                     renderItem={({ item }) => <EntryRow entry={item} />}

@@ -33,7 +33,7 @@ const BAR_HEIGHT = 48;
 const ARTWORK_SIZE = 220;
 const COMPACT_ARTWORK_SIZE = 120;
 
-/** Lies over the list, so that the artwork's glow reaches the top of the screen. */
+/** Overlays the list, so that the artwork's glow reaches the top of the screen. */
 const BarOverlay = styled.View<{ $isOpaque: boolean }>`
     position: absolute;
     top: 0;

@@ -9,7 +9,7 @@ import { selectIsMusicLoading } from '@/store/browseIndex/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { useTabNavigation } from '../routes';
 
-/** Stands in for an album, an artist or a playlist that is not there yet, or not anymore. */
+/** The page of an album, an artist or a playlist that is not indexed yet, or was removed. */
 export function MissingPage() {
     const navigation = useTabNavigation();
     const isLoading = useAppSelector(selectIsMusicLoading);

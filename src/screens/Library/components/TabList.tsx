@@ -2,8 +2,8 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Fill } from '@/components/Layout';
+import { TAB_LIST_PROPS } from '@/components/lists/listProps';
 import { findSectionStart, type Titled } from '@/domain/browse/titleOrder';
-import { FIXED_SCROLL_OFFSET, TAB_LIST_PROPS } from '../tabListProps';
 import { AlphabetIndex } from './AlphabetIndex';
 
 export interface TabListProps<Item> extends FlashListProps<Item> {
@@ -59,7 +59,6 @@ export function TabList<Item extends Titled>({
                 <FlashList
                     ref={listRef}
                     {...TAB_LIST_PROPS}
-                    maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
                     showsVerticalScrollIndicator={!hasIndex}
                     data={listedItems}
                     onLoad={() => setIsMeasured(true)}

@@ -29,7 +29,7 @@ export interface TabResults<Item> extends SearchResult<Item> {
 const EMPTY_LIST = { items: [], vocabulary: [] };
 
 /**
- * Returns the searched, filtered and sorted items of a tab. It holds on to the ratings of the moment when
+ * Returns the searched, filtered and sorted items of a tab. It keeps the ratings of the moment when
  * the user asked for the list, so rating a row neither moves it nor re-renders the list.
  */
 export function useTabResults<Item extends Searchable>(

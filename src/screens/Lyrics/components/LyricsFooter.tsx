@@ -1,14 +1,12 @@
 import Globe from 'lucide-react-native/icons/globe';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import { useState } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Button } from '@/components/buttons/Button';
 import { Column, Fill, Row } from '@/components/Layout';
-import { useNoticeOffset } from '@/components/notices/NoticeProvider';
 import { PlayPauseButton } from '@/components/player/PlayPauseButton';
 import { SeekBar } from '@/components/player/SeekBar';
 import { RatingBar } from '@/components/rating/RatingBar';
+import { BottomArea } from '@/components/screen/BottomArea';
 import { useOpenSheet } from '@/components/sheets/SheetProvider';
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
@@ -60,32 +58,26 @@ function SearchOnlineButton({ track }: { track: Track }) {
 
 export function LyricsFooter({ track }: { track: Track }) {
     const dispatch = useAppDispatch();
-    const { bottom } = useSafeAreaInsets();
-    const [height, setHeight] = useState(0);
-    useNoticeOffset(height);
-
     return (
-        <Container
-            $gap={12}
-            style={{ marginBottom: bottom }}
-            onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-        >
-            <Row $gap={8}>
-                <SearchOnlineButton track={track} />
-                <Button
-                    fillsRow
-                    icon={Paperclip}
-                    title={t('lyrics.attach')}
-                    onPress={() => dispatch(pickLrcFile(track.id))}
-                />
-            </Row>
-            <RatingBar track={track} />
-            <Transport $gap={8}>
-                <Fill style={{ marginTop: 5 }}>
-                    <SeekBar durationMs={track.durationMs} />
-                </Fill>
-                <PlayPauseButton iconSize={26} />
-            </Transport>
-        </Container>
+        <BottomArea>
+            <Container $gap={12}>
+                <Row $gap={8}>
+                    <SearchOnlineButton track={track} />
+                    <Button
+                        fillsRow
+                        icon={Paperclip}
+                        title={t('lyrics.attach')}
+                        onPress={() => dispatch(pickLrcFile(track.id))}
+                    />
+                </Row>
+                <RatingBar track={track} />
+                <Transport $gap={8}>
+                    <Fill style={{ marginTop: 5 }}>
+                        <SeekBar durationMs={track.durationMs} />
+                    </Fill>
+                    <PlayPauseButton iconSize={26} />
+                </Transport>
+            </Container>
+        </BottomArea>
     );
 }

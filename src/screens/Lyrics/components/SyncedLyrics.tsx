@@ -14,7 +14,7 @@ import { seekTo } from '@/store/playback/thunks';
 import { BottomFade, FADE_HEIGHT } from './BottomFade';
 import { SyncedLine } from './SyncedLine';
 
-/** Where the current line rests, from the top (0) to the bottom (1) of the list. */
+/** The scroll position of the current line, from the top (0) to the bottom (1) of the list. */
 const CURRENT_LINE_POSITION = 0.32;
 const CONTENT_STYLE = { paddingTop: 8, paddingBottom: 2 * FADE_HEIGHT };
 

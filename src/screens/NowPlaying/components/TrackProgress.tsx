@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 import { useAppSelector } from '@/store/hooks';
 import { selectPreparedFraction } from '@/store/midiRenders/selectors';
 
-/** The seek bar, or in its place the progress of the MIDI render that playback waits for. */
+/** The seek bar, or the progress of the MIDI render that playback waits for. */
 export function TrackProgress({ track }: { track: Track }) {
     const fraction = useAppSelector((state) => selectPreparedFraction(state, track));
     if (fraction === null) {

@@ -19,7 +19,7 @@ function describeStep({ title, stars }: QuickRateStep): string {
     return stars > 0 ? t('rating.starsChanged', { title, count: stars }) : t('quickRate.skipped', { title });
 }
 
-/** The last rating or skip with its Undo. Before the first one, a hint holds its place. */
+/** The last rating or skip with its Undo. Before the first step, it shows a hint. */
 export function LastStep() {
     const dispatch = useAppDispatch();
     const step = useAppSelector(({ quickRate }) => quickRate.steps[quickRate.steps.length - 1]);

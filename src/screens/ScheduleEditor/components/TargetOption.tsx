@@ -1,10 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import styled from 'styled-components/native';
 import { Artwork } from '@/components/artwork/Artwork';
-import { Touchable } from '@/components/buttons/Touchable';
 import { Icon } from '@/components/Icon';
-import { Fill } from '@/components/Layout';
-import { Caption, Label } from '@/components/Typography';
 import type { PlaylistSummary } from '@/domain/playlists/playlistReference';
 import {
     createPlaylistTarget,
@@ -15,21 +11,13 @@ import {
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
 import { formatArtistAndAlbum } from '@/i18n/formatArtistAndAlbum';
-import { IconTile } from '@/screens/Library/components/LinkRow';
-import { PAGE_MARGIN } from '@/theme';
+import { IconTile, LinkRow } from '@/screens/Library/components/LinkRow';
 import { TARGET_ICONS } from './targetIcons';
 
 export interface TargetSelectionProps {
     selectedTarget: ScheduleTarget | null;
     onSelect: (target: ScheduleTarget) => void;
 }
-
-const Container = styled(Touchable)`
-    flex-direction: row;
-    align-items: center;
-    gap: 10px;
-    padding: 8px ${PAGE_MARGIN}px;
-`;
 
 export function TargetOption({
     item,
@@ -42,23 +30,20 @@ export function TargetOption({
     const isSelected = selectedTarget !== null && isSameTarget(target, selectedTarget);
 
     return (
-        <Container
+        <LinkRow
             role="radio"
-            aria-label={target.targetName}
-            aria-valuetext={caption}
             aria-checked={isSelected}
+            title={target.targetName}
+            caption={caption}
+            leading={
+                isPlaylist ? (
+                    <IconTile icon={TARGET_ICONS[target.targetType]} isAccented={item.kind === 'smart'} />
+                ) : (
+                    <Artwork track={item} />
+                )
+            }
+            trailing={isSelected && <Icon icon={Check} size={20} color="accent" strokeWidth={2.2} />}
             onPress={() => onSelect(target)}
-        >
-            {isPlaylist ? (
-                <IconTile icon={TARGET_ICONS[target.targetType]} isAccented={item.kind === 'smart'} />
-            ) : (
-                <Artwork track={item} />
-            )}
-            <Fill $gap={2}>
-                <Label numberOfLines={1}>{target.targetName}</Label>
-                <Caption numberOfLines={1}>{caption}</Caption>
-            </Fill>
-            {isSelected && <Icon icon={Check} size={20} color="accent" strokeWidth={2.2} />}
-        </Container>
+        />
     );
 }

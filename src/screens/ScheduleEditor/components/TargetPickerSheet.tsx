@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import Music from 'lucide-react-native/icons/music';
 import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useState } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { SearchField } from '@/components/form/SearchField';
+import { SafeAreaList } from '@/components/lists/SafeAreaList';
 import { ListSheet } from '@/components/sheets/ListSheet';
 import { useCloseSheet } from '@/components/sheets/SheetProvider';
 import { EmptyState } from '@/components/status/EmptyState';
@@ -12,9 +11,8 @@ import { LoadingState } from '@/components/status/LoadingState';
 import { StrongCaption } from '@/components/Typography';
 import type { ScheduleTarget } from '@/domain/schedules/scheduleTarget';
 import { t } from '@/i18n';
-import { selectIsBrowseIndexCurrent } from '@/store/browseIndex/selectors';
+import { selectIsMusicLoading } from '@/store/browseIndex/selectors';
 import { useAppSelector } from '@/store/hooks';
-import { selectIsLibrarySettled } from '@/store/library/selectors';
 import { PAGE_MARGIN } from '@/theme';
 import { TargetOption, type TargetSelectionProps } from './TargetOption';
 import { useTargetSearch } from './useTargetSearch';
@@ -24,29 +22,26 @@ const SectionHeading = styled(StrongCaption)`
 `;
 
 function NoTargets({ hasQuery }: { hasQuery: boolean }) {
-    const isLoaded = useAppSelector(
-        (state) => selectIsLibrarySettled(state) && selectIsBrowseIndexCurrent(state),
-    );
+    const isLoading = useAppSelector(selectIsMusicLoading);
     const reason = hasQuery ? 'noResults' : 'noMusic';
-    return isLoaded ? (
+    return isLoading ? (
+        <LoadingState message={t('schedules.picker.loading')} />
+    ) : (
         <EmptyState
             icon={hasQuery ? Search : Music}
             title={t(`schedules.picker.${reason}.title`)}
             message={t(`schedules.picker.${reason}.message`)}
         />
-    ) : (
-        <LoadingState message={t('schedules.picker.loading')} />
     );
 }
 
 function TargetList({ query, ...selectionProps }: TargetSelectionProps & { query: string }) {
-    const { bottom } = useSafeAreaInsets();
     const rows = useTargetSearch(query);
     if (rows.length === 0) {
         return <NoTargets hasQuery={query.trim() !== ''} />;
     }
     return (
-        <FlashList
+        <SafeAreaList
             // New results start at the top.
             key={query}
             data={rows}
@@ -58,9 +53,6 @@ function TargetList({ query, ...selectionProps }: TargetSelectionProps & { query
                     <TargetOption item={item} {...selectionProps} />
                 )
             }
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            contentContainerStyle={{ paddingBottom: bottom + 16 }}
         />
     );
 }

@@ -1,14 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
 import { ListRow, ListRowContent } from '@/components/form/ListRow';
 import { Section } from '@/components/form/Section';
-import { ScrollContent } from '@/components/screen/ScrollContent';
+import { SafeAreaList } from '@/components/lists/SafeAreaList';
 import { ListSheet } from '@/components/sheets/ListSheet';
 import { useOpenSheet } from '@/components/sheets/SheetProvider';
-import { Caption } from '@/components/Typography';
+import { TextSheet } from '@/components/sheets/TextSheet';
 import { SHARE_FILE_EXTENSION } from '@/domain/sharing/payloadFormat';
 import { t } from '@/i18n';
 import { formatFileName, formatShareMessage } from '@/store/outgoingShare/formatShare';
@@ -16,30 +15,21 @@ import { needsShareFile, type ShareDraft } from '@/store/outgoingShare/shareDraf
 import { PAGE_MARGIN } from '@/theme';
 import { RankedTrackRow } from './RankedTrackRow';
 
+const RowMargins = styled.View`
+    padding: 0 ${PAGE_MARGIN}px;
+`;
+
 function TracksSheet({ draft }: { draft: ShareDraft }) {
-    const { bottom } = useSafeAreaInsets();
     return (
         <ListSheet title={draft.label} caption={t('sharing.trackCount', { count: draft.items.length })}>
-            <FlashList
+            <SafeAreaList
                 data={draft.rankedTracks}
-                renderItem={({ item: rankedTrack }) => <RankedTrackRow {...rankedTrack} />}
-                contentContainerStyle={{
-                    paddingHorizontal: PAGE_MARGIN,
-                    paddingBottom: bottom + PAGE_MARGIN,
-                }}
+                renderItem={({ item: rankedTrack }) => (
+                    <RowMargins>
+                        <RankedTrackRow {...rankedTrack} />
+                    </RowMargins>
+                )}
             />
-        </ListSheet>
-    );
-}
-
-function MessageSheet({ draft }: { draft: ShareDraft }) {
-    return (
-        <ListSheet title={t('sharing.contents.message')}>
-            <ScrollContent>
-                <Caption $color="text" selectable>
-                    {formatShareMessage(draft)}
-                </Caption>
-            </ScrollContent>
         </ListSheet>
     );
 }
@@ -59,7 +49,11 @@ export function DraftContents({ draft }: { draft: ShareDraft }) {
                 icon={MessageSquareText}
                 title={t('sharing.contents.message')}
                 caption={t('sharing.contents.messageCaption')}
-                onPress={() => openSheet(<MessageSheet draft={draft} />)}
+                onPress={() =>
+                    openSheet(
+                        <TextSheet title={t('sharing.contents.message')} text={formatShareMessage(draft)} />,
+                    )
+                }
             />
             {needsShareFile(draft) && (
                 <ListRowContent

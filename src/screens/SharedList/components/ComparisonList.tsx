@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { TextButton } from '@/components/buttons/TextButton';
 import { Fill, Row } from '@/components/Layout';
+import { LIST_PROPS } from '@/components/lists/listProps';
 import { BodyText, StrongCaption } from '@/components/Typography';
 import { listMatchedTracks, type ItemMatch, type ShareComparison } from '@/domain/sharing/compareShare';
 import type { Track } from '@/domain/tracks/track';
@@ -10,7 +11,6 @@ import { t } from '@/i18n';
 import { useAppDispatch } from '@/store/hooks';
 import { playTracks } from '@/store/queue/thunks';
 import { MIN_TOUCH_SIZE, PAGE_MARGIN } from '@/theme';
-import { FIXED_SCROLL_OFFSET } from '../../Library/tabListProps';
 import { ComparisonSummary, type FilterName } from './ComparisonSummary';
 import { FoundItemRow, MissingItemRow } from './ItemRows';
 
@@ -69,9 +69,9 @@ export function ComparisonList({
 
     return (
         <FlashList
+            {...LIST_PROPS}
             {...listProps}
             data={matches}
-            maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
             ListEmptyComponent={<EmptyNote>{t('sharing.comparison.noTracks')}</EmptyNote>}
             getItemType={({ track }) => (track ? 'found' : 'missing')}
             renderItem={({ item: { item, track } }) =>

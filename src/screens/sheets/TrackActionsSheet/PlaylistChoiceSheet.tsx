@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaList } from '@/components/lists/SafeAreaList';
 import { ListSheet } from '@/components/sheets/ListSheet';
 import { useCloseSheet, useOpenSheet } from '@/components/sheets/SheetProvider';
 import type { PlaylistSummary } from '@/domain/playlists/playlistReference';
@@ -20,7 +19,6 @@ interface PlaylistChoiceSheetProps {
 export function PlaylistChoiceSheet({ caption, onChoose }: PlaylistChoiceSheetProps) {
     const openSheet = useOpenSheet();
     const closeSheet = useCloseSheet();
-    const { bottom } = useSafeAreaInsets();
     const playlists = useAppSelector(selectPlaylistSummaries).filter(({ kind }) => kind === 'user');
 
     function choosePlaylist(playlist: PlaylistSummary) {
@@ -30,12 +28,11 @@ export function PlaylistChoiceSheet({ caption, onChoose }: PlaylistChoiceSheetPr
 
     return (
         <ListSheet title={t('browse.actions.addToPlaylist')} caption={caption}>
-            <FlashList
+            <SafeAreaList
                 data={playlists}
                 renderItem={({ item }) => (
                     <PlaylistRow playlist={item} onPress={() => choosePlaylist(item)} />
                 )}
-                contentContainerStyle={{ paddingBottom: bottom + 16 }}
                 ListHeaderComponent={
                     <LinkRow
                         title={t('playlists.newPlaylist')}

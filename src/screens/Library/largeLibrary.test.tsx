@@ -38,6 +38,8 @@ describe('at 50,000 tracks', () => {
         await pressButton('Unrated');
         await pressButton('Save');
         await pressButton('Unrated');
+        // The list mounts once the playlist is evaluated, and adds its off-screen rows after that.
+        await advanceTime();
 
         const renderedControls = await listRenderedControls(() => pressStar(FIRST_TITLE, 4));
 

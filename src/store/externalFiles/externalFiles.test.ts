@@ -9,12 +9,14 @@ import { pickShareFile } from '../incomingShare/thunks';
 import { pickLrcFile } from '../lyrics/thunks';
 import { selectNotice } from '../notice/slice';
 import { previewRatingsImport } from '../ratingsImport/thunks';
+import { importSoundBank } from '../soundBanks/importSoundBank';
 
 describe.each([
     ['audio', pickFilesToImport()],
     ['a share', pickShareFile()],
     ['lyrics', pickLrcFile('file:1')],
     ['ratings', previewRatingsImport()],
+    ['a sound bank', importSoundBank()],
 ])('picking %s', (_kind, pickThunk) => {
     test('releases a file that is refused for its size', async () => {
         const { store, services } = await launchWithSongs([]);

@@ -5,7 +5,8 @@ import { t } from '@/i18n';
 import type { ExternalFile } from '@/services/fileSystem/FileSystem';
 import { withTemporaryPath } from '@/services/fileSystem/temporaryFiles';
 import type { BankRefusal } from '@/services/midiRenderer/MidiRenderer';
-import { copyWithinLimits } from '../fileImport/copyAudioFile';
+import { copyWithinLimits } from '../externalFiles/copyWithinLimits';
+import { pickFiles, releaseExternalFile } from '../externalFiles/thunks';
 import { noticeShown } from '../notice/slice';
 import {
     bankImportEnded,
@@ -92,21 +93,15 @@ function runBankImport(file: ExternalFile): AppThunk<Promise<boolean>> {
 
 /** Lets the user pick banks, and imports them in order. The last one that is accepted becomes selected. */
 export function importSoundBank(): AppThunk<Promise<void>> {
-    return async (dispatch, _getState, { documentPicker, fileSystem, logger }) => {
-        const files = await documentPicker.pickFiles({ allowsMultiple: true }).catch((error) => {
-            logger.warn('Picking a sound bank failed', error);
-            dispatch(noticeShown(t('files.pickerFailed')));
-            return [];
-        });
+    return async (dispatch) => {
+        const files = await dispatch(pickFiles({ allowsMultiple: true }));
         dispatch(bankImportFailuresDismissed());
         let isCancelled = false;
         for (const file of files) {
             if (!isCancelled) {
                 isCancelled = await dispatch(runBankImport(file));
             }
-            await fileSystem
-                .releaseExternalFile(file)
-                .catch((error) => logger.warn('Releasing a picked file failed', error));
+            await dispatch(releaseExternalFile(file));
         }
     };
 }

@@ -91,3 +91,12 @@ test('autoplay starts although the launch notification cannot be read', async ()
 
     expect(player.state.isPlaying).toBe(true);
 });
+
+test('autoplay starts although the launch URL cannot be read', async () => {
+    const { device, player, appLifecycle } = await createUsedDevice('resume');
+    jest.spyOn(appLifecycle, 'getLaunchUrl').mockRejectedValue(new Error('No activity'));
+
+    await device.launchApp();
+
+    expect(player.state.isPlaying).toBe(true);
+});

@@ -35,6 +35,18 @@ function startAutoplay(): AppThunk {
     };
 }
 
+function openLaunchUrl(): AppThunk<Promise<void>> {
+    return async (dispatch, _getState, { appLifecycle, logger }) => {
+        const launchUrl = await appLifecycle.getLaunchUrl().catch((error) => {
+            logger.warn('Reading the launch URL failed', error);
+            return null;
+        });
+        if (launchUrl !== null) {
+            dispatch(urlReceived(launchUrl));
+        }
+    };
+}
+
 /** The launch sequence: open storage, recover from a backup, then act on what the app was opened for. */
 export function addLaunchListeners(startListening: StartListening): void {
     startListening({
@@ -60,10 +72,7 @@ export function addLaunchListeners(startListening: StartListening): void {
         effect: async (_action, listener) => {
             // A watch message or a notification can start the process long before the user opens the app.
             await waitForState(listener, selectIsInForeground);
-            const launchUrl = await listener.extra.appLifecycle.getLaunchUrl();
-            if (launchUrl !== null) {
-                listener.dispatch(urlReceived(launchUrl));
-            }
+            await listener.dispatch(openLaunchUrl());
             const wasOpenedBySchedule = await listener.dispatch(playLaunchSchedule());
             if (!wasOpenedBySchedule) {
                 await waitForState(listener, selectIsAutoplayReady);

@@ -6,6 +6,7 @@ import type { SharedList } from '../sharing/share';
 import type { SmartPlaylist } from '../smartPlaylists/smartPlaylist';
 import type { PlayStats } from '../tracks/playStats';
 import type { TrackIdentity } from '../tracks/track';
+import { RefusalError } from '../validation/RefusalError';
 
 export const BACKUP_EXTENSION = 'starlingbackup';
 
@@ -37,14 +38,7 @@ export interface Backup {
 export type BackupErrorReason = 'notBackup' | 'corrupt' | 'newerVersion' | 'tooLarge';
 
 /** The content of a file is not a usable backup. A failed read is not a `BackupError`. */
-export class BackupError extends Error {
-    readonly reason: BackupErrorReason;
-
-    constructor(reason: BackupErrorReason, message: string) {
-        super(message);
-        this.reason = reason;
-    }
-}
+export class BackupError extends RefusalError<BackupErrorReason> {}
 
 export function assertBackupSize(size: number): void {
     if (size > MAX_BACKUP_SIZE) {

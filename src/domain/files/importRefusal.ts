@@ -1,3 +1,5 @@
+import { RefusalError } from '../validation/RefusalError';
+
 export const MAX_AUDIO_FILE_SIZE = 2 * 1024 ** 3;
 export const MAX_LRC_FILE_SIZE = 1024 ** 2;
 
@@ -16,15 +18,11 @@ export type ImportRefusal =
     | 'lrcUnmatched'
     | 'lrcAmbiguous';
 
-export class ImportRefusedError extends Error {
-    constructor(readonly refusal: ImportRefusal) {
-        super(`Import refused: ${refusal}`);
-    }
-}
+export class ImportRefusedError extends RefusalError<ImportRefusal> {}
 
 /** Any other error comes from a file operation. */
 export function getImportRefusal(error: unknown): ImportRefusal {
-    return error instanceof ImportRefusedError ? error.refusal : 'copyFailed';
+    return error instanceof ImportRefusedError ? error.reason : 'copyFailed';
 }
 
 export function assertAudioFileSize(size: number): void {

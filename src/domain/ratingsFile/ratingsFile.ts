@@ -1,5 +1,6 @@
 import type { RatingValues } from '../ratings/rating';
 import type { TrackIdentity } from '../tracks/track';
+import { RefusalError } from '../validation/RefusalError';
 
 export const MAX_RATINGS_FILE_SIZE = 500e6;
 export const MAX_RATINGS_FILE_TRACK_COUNT = 250_000;
@@ -32,14 +33,11 @@ export interface CsvLocation {
     cell?: string;
 }
 
-/** `reason` selects the message that the user sees. */
-export class RatingsFileError extends Error {
-    readonly reason: RatingsFileErrorReason;
+export class RatingsFileError extends RefusalError<RatingsFileErrorReason> {
     readonly location: CsvLocation | undefined;
 
     constructor(reason: RatingsFileErrorReason, message: string, location?: CsvLocation) {
-        super(message);
-        this.reason = reason;
+        super(reason, message);
         this.location = location;
     }
 }

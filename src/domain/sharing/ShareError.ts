@@ -1,11 +1,6 @@
+import { RefusalError } from '../validation/RefusalError';
+
 export type ShareErrorReason = 'noLink' | 'notShareFile' | 'corrupt' | 'newerVersion' | 'tooLarge';
 
-/** A share that cannot be encoded or decoded. `reason` selects the message that the user sees. */
-export class ShareError extends Error {
-    readonly reason: ShareErrorReason;
-
-    constructor(reason: ShareErrorReason, message: string) {
-        super(message);
-        this.reason = reason;
-    }
-}
+/** A share that cannot be encoded or decoded. */
+export class ShareError extends RefusalError<ShareErrorReason> {}

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { deflateRawSync } from 'node:zlib';
-import { encodeHeader, INITIAL_CHECKSUM, updateChecksum } from '@/domain/sharing/payloadFormat';
+import { INITIAL_CHECKSUM, updateChecksum } from '@/domain/files/checksum';
+import { encodeHeader } from '@/domain/sharing/payloadFormat';
 import type { SharedItem } from '@/domain/sharing/share';
 
 export function createSharedItem(fields: Partial<SharedItem> = {}): SharedItem {

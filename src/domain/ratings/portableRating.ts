@@ -1,3 +1,4 @@
+import { isIntegerUpTo } from '../validation/guards';
 import { MAX_STARS, type FieldVersion, type Rating } from './rating';
 
 /** A rating as sync and backup files hold it. */
@@ -10,10 +11,6 @@ const MAX_TIMESTAMP = 8.64e15;
 
 export function toPortableRating({ syncState, ...portableRating }: Rating): PortableRating {
     return portableRating;
-}
-
-function isIntegerUpTo(value: unknown, max: number): boolean {
-    return typeof value === 'number' && Number.isInteger(value) && value >= 0 && value <= max;
 }
 
 function isOptionalText(value: unknown): boolean {

@@ -1,17 +1,12 @@
 import { Inflate } from 'fflate';
 import { yieldToEventLoop } from '../async/processInChunks';
+import { INITIAL_CHECKSUM, updateChecksum } from '../files/checksum';
 import { concatenateBytes } from '../files/concatenateBytes';
+import { readFileInChunks } from '../files/fileChunks';
 import type { ReadableFile } from '../files/readableFile';
 import { decodeText } from '../text/decodeText';
-import {
-    assertWithinLimit,
-    decodeHeader,
-    hasMagicBytes,
-    HEADER_BYTE_COUNT,
-    INITIAL_CHECKSUM,
-    updateChecksum,
-} from './payloadFormat';
-import { isSharedItem, isSharedText, LOVE_VALUES, type DecodedShare, type SharedItem } from './share';
+import { assertShareSize, decodeHeader, hasMagicBytes, HEADER_BYTE_COUNT } from './payloadFormat';
+import { isSharedItem, isSharedText, LOVE_BY_INDEX, type DecodedShare, type SharedItem } from './share';
 import { ShareError } from './ShareError';
 
 /** The bytes that are read, inflated and parsed between two turns of the event loop. */
@@ -27,7 +22,7 @@ async function inflateBody(compressed: Uint8Array): Promise<Uint8Array> {
     let byteCount = 0;
     const inflater = new Inflate((chunk) => {
         byteCount += chunk.length;
-        assertWithinLimit(byteCount);
+        assertShareSize(byteCount);
         chunks.push(chunk);
     });
     for (let start = 0; start < compressed.length; start += INFLATE_STEP_BYTE_COUNT) {
@@ -55,7 +50,7 @@ function splitIntoBlocks(body: Uint8Array): Uint8Array[] {
 
 function parseItem(line: string): SharedItem {
     const [title, artist, stars, loveIndex] = JSON.parse(line);
-    const item: unknown = { title, artist, stars, love: LOVE_VALUES[loveIndex] };
+    const item: unknown = { title, artist, stars, love: LOVE_BY_INDEX[loveIndex] };
     if (!isSharedItem(item)) {
         throw new ShareError('corrupt', 'line is not a valid [title, artist, stars, love] array');
     }
@@ -102,10 +97,8 @@ export async function readShareFile(file: ReadableFile): Promise<DecodedShare> {
     if (!hasMagicBytes(await file.readRange(0, HEADER_BYTE_COUNT))) {
         throw new ShareError('notShareFile', 'file does not start with the magic bytes');
     }
-    assertWithinLimit(file.size);
+    assertShareSize(file.size);
     const chunks: Uint8Array[] = [];
-    for (let position = 0; position < file.size; position += READ_STEP_BYTE_COUNT) {
-        chunks.push(await file.readRange(position, READ_STEP_BYTE_COUNT));
-    }
+    await readFileInChunks(file, { chunkSize: READ_STEP_BYTE_COUNT }, (bytes) => chunks.push(bytes));
     return decodeShare(concatenateBytes(chunks));
 }

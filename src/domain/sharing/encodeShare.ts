@@ -1,9 +1,10 @@
 import { Deflate } from 'fflate';
 import { processInChunks } from '../async/processInChunks';
+import { INITIAL_CHECKSUM, updateChecksum } from '../files/checksum';
 import { concatenateBytes } from '../files/concatenateBytes';
 import { encodeText } from '../text/encodeText';
-import { assertWithinLimit, encodeHeader, INITIAL_CHECKSUM, updateChecksum } from './payloadFormat';
-import { LOVE_VALUES, type Share, type SharedItem } from './share';
+import { assertShareSize, encodeHeader } from './payloadFormat';
+import { LOVE_BY_INDEX, type Share, type SharedItem } from './share';
 
 const ITEMS_PER_CHUNK = 250;
 
@@ -11,7 +12,7 @@ const ITEMS_PER_CHUNK = 250;
 const COMPRESSION_LEVEL = 2;
 
 function encodeItem({ title, artist, stars, love }: SharedItem): unknown {
-    return [title, artist, stars, LOVE_VALUES.indexOf(love)];
+    return [title, artist, stars, LOVE_BY_INDEX.indexOf(love)];
 }
 
 /** Returns the payload of a link or share file. Rejects with a `ShareError` if it exceeds the size limit. */
@@ -24,7 +25,7 @@ export async function encodeShare({ label, items }: Share): Promise<Uint8Array> 
     function writeLines(values: unknown[]): void {
         const bytes = encodeText(values.map((value) => `${JSON.stringify(value)}\n`).join(''));
         bodyByteCount += bytes.length;
-        assertWithinLimit(bodyByteCount);
+        assertShareSize(bodyByteCount);
         checksum = updateChecksum(checksum, bytes);
         deflater.push(bytes);
     }

@@ -11,19 +11,13 @@ const FORMAT_VERSION = 1;
 export const MAX_SHARE_BYTE_COUNT = 16 * 1024 * 1024;
 export const SHARE_FILE_EXTENSION = 'starling';
 
-export const INITIAL_CHECKSUM = 0x811c9dc5;
-
-/** Continues a 32-bit FNV-1a hash. fflate verifies neither the gzip checksum nor the zlib one. */
-export function updateChecksum(checksum: number, bytes: Uint8Array): number {
-    return bytes.reduce((hash, byte) => Math.imul(hash ^ byte, 0x01000193), checksum) >>> 0;
-}
-
-export function assertWithinLimit(byteCount: number): void {
+export function assertShareSize(byteCount: number): void {
     if (byteCount > MAX_SHARE_BYTE_COUNT) {
         throw new ShareError('tooLarge', `byteCount ${byteCount} exceeds ${MAX_SHARE_BYTE_COUNT}`);
     }
 }
 
+/** The header has a checksum of the body, because fflate verifies neither gzip's nor zlib's. */
 export function encodeHeader(checksum: number): Uint8Array {
     const header = new Uint8Array(HEADER_BYTE_COUNT);
     header.set(MAGIC_BYTES);

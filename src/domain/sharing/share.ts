@@ -1,4 +1,5 @@
 import { MAX_STARS, type Love, type RatingValues } from '../ratings/rating';
+import { isIntegerUpTo } from '../validation/guards';
 
 export interface SharedItem extends RatingValues {
     title: string;
@@ -28,7 +29,7 @@ export const MAX_SHARED_TEXT_LENGTH = 500;
 export const MIN_FAVORITE_STARS = 4;
 
 /** The payload stores the index. */
-export const LOVE_VALUES: readonly Love[] = ['none', 'love', 'dislike'];
+export const LOVE_BY_INDEX: readonly Love[] = ['none', 'love', 'dislike'];
 
 export function isSharedText(value: unknown): value is string {
     return typeof value === 'string' && value.length <= MAX_SHARED_TEXT_LENGTH;
@@ -40,10 +41,7 @@ export function isSharedItem(value: unknown): value is SharedItem {
     return (
         isSharedText(title) &&
         isSharedText(artist) &&
-        typeof stars === 'number' &&
-        Number.isInteger(stars) &&
-        stars >= 0 &&
-        stars <= MAX_STARS &&
-        LOVE_VALUES.includes(love as Love)
+        isIntegerUpTo(stars, MAX_STARS) &&
+        LOVE_BY_INDEX.includes(love as Love)
     );
 }

@@ -1,7 +1,7 @@
 import { fromBase64url, toBase64url } from '@exodus/bytes/base64.js';
 import { decodeShare } from './decodeShare';
 import { encodeShare } from './encodeShare';
-import { assertWithinLimit } from './payloadFormat';
+import { assertShareSize } from './payloadFormat';
 import type { DecodedShare, Share } from './share';
 import { ShareError } from './ShareError';
 
@@ -23,7 +23,7 @@ export async function createShareLink(share: Share): Promise<string> {
  * is decoded: the payload marks its own end, and words after it are ignored.
  */
 export async function readShareLink(text: string): Promise<DecodedShare> {
-    assertWithinLimit(text.length);
+    assertShareSize(text.length);
     const textAfterPrefix = text.split(LINK_PREFIX_PATTERN).slice(1).pop();
     if (textAfterPrefix === undefined) {
         throw new ShareError('noLink', `text does not contain ${LINK_PREFIX}`);

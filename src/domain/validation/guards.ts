@@ -9,6 +9,10 @@ export const isNumber: Guard = (value) => typeof value === 'number';
 export const isBoolean: Guard = (value) => typeof value === 'boolean';
 export const isCount: Guard = (value) => Number.isSafeInteger(value) && (value as number) >= 0;
 
+export function isIntegerUpTo(value: unknown, max: number): boolean {
+    return typeof value === 'number' && Number.isInteger(value) && value >= 0 && value <= max;
+}
+
 export function isRecord(value: unknown): value is Record<string, unknown> {
     return typeof value === 'object' && value !== null && !Array.isArray(value);
 }

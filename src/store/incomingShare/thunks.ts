@@ -1,5 +1,5 @@
 import { readShareFile } from '@/domain/sharing/decodeShare';
-import { assertWithinLimit } from '@/domain/sharing/payloadFormat';
+import { assertShareSize } from '@/domain/sharing/payloadFormat';
 import { ShareError } from '@/domain/sharing/ShareError';
 import { readShareLink } from '@/domain/sharing/shareLink';
 import { pickFiles, readExternalFile } from '../externalFiles/thunks';
@@ -12,7 +12,7 @@ export function readShare(source: ShareSource): AppThunk<Promise<ShareReadResult
             const share =
                 'text' in source
                     ? await readShareLink(source.text)
-                    : await dispatch(readExternalFile(source.file, assertWithinLimit, readShareFile));
+                    : await dispatch(readExternalFile(source.file, assertShareSize, readShareFile));
             return { status: 'ready', share };
         } catch (error) {
             if (error instanceof ShareError) {

@@ -1,8 +1,9 @@
 import type { TrackIdentity } from '../tracks/track';
 
 export const MAX_STARS = 5;
+export const LOVE_VALUES = ['love', 'dislike', 'none'] as const;
 
-export type Love = 'none' | 'love' | 'dislike';
+export type Love = (typeof LOVE_VALUES)[number];
 export type SyncState = 'local' | 'pending' | 'synced' | 'conflict';
 
 /** Where a change came from. `tags` and `library` are values read from a file or the system library. */

@@ -1,10 +1,9 @@
 import { z } from 'zod/v3';
-import { MAX_STARS } from '../ratings/rating';
+import { LOVE_VALUES, MAX_STARS } from '../ratings/rating';
+import { TRACK_FORMATS } from '../tracks/track';
 
 export const MAX_RULE_NUMBER = 99_999;
 export const MAX_RULE_TEXT_LENGTH = 200;
-export const LOVE_VALUES = ['love', 'dislike', 'none'] as const;
-export const FORMAT_VALUES = ['mp3', 'aac', 'm4a', 'wav', 'flac', 'mid'] as const;
 
 const CHOICE_OPERATORS = ['eq', 'neq'] as const;
 const NUMBER_OPERATORS = ['gte', 'lte', 'eq', 'neq'] as const;
@@ -22,7 +21,7 @@ export const ruleSchema = z.discriminatedUnion('field', [
         op: z.enum(TEXT_OPERATORS),
         value: z.string().trim().min(1).max(MAX_RULE_TEXT_LENGTH),
     }),
-    z.object({ field: z.literal('format'), op: z.enum(CHOICE_OPERATORS), value: z.enum(FORMAT_VALUES) }),
+    z.object({ field: z.literal('format'), op: z.enum(CHOICE_OPERATORS), value: z.enum(TRACK_FORMATS) }),
     z.object({ field: z.literal('playCount'), op: z.enum(NUMBER_OPERATORS), value: wholeNumber }),
     z.object({
         field: z.enum(['lastPlayedAt', 'addedAt']),

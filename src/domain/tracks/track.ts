@@ -1,8 +1,10 @@
 import { foldText } from '../text/foldText';
 import { NEVER_PLAYED, type PlayStats } from './playStats';
 
+export const TRACK_FORMATS = ['mp3', 'aac', 'm4a', 'wav', 'flac', 'mid'] as const;
+
 export type TrackSource = 'library' | 'file' | 'midi';
-export type TrackFormat = 'mp3' | 'aac' | 'm4a' | 'wav' | 'flac' | 'mid';
+export type TrackFormat = (typeof TRACK_FORMATS)[number];
 
 /** What identifies a recording on any device. */
 export interface TrackIdentity {

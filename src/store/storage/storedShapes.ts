@@ -2,12 +2,12 @@ import type { HistoryEntry } from '@/domain/history/history';
 import type { HistoryChange } from '@/domain/history/historyChange';
 import type { ImportedSoundBank } from '@/domain/midi/soundBank';
 import type { Queue } from '@/domain/queue/queue';
+import { LOVE_VALUES } from '@/domain/ratings/rating';
 import { scheduleDefinitionSchema } from '@/domain/schedules/schedule';
-import { FORMAT_VALUES, LOVE_VALUES } from '@/domain/smartPlaylists/rule';
 import type { CursorEntry } from '@/domain/sync/syncCursor';
 import type { DirectoryLocation, WebDavLocation } from '@/domain/sync/syncLocation';
 import type { PlayStats } from '@/domain/tracks/playStats';
-import type { Track, TrackIdentity } from '@/domain/tracks/track';
+import { TRACK_FORMATS, type Track, type TrackIdentity } from '@/domain/tracks/track';
 import {
     hasFields,
     isArrayOf,
@@ -50,7 +50,7 @@ export const isTrack = hasFields<Track>({
     id: isString,
     source: isOneOf(['library', 'file', 'midi']),
     durationMs: isNumber,
-    format: isNullOr(isOneOf(FORMAT_VALUES)),
+    format: isNullOr(isOneOf(TRACK_FORMATS)),
     libraryPersistentId: isNullOr(isString),
     fileUri: isNullOr(isString),
     artworkId: isNullOr(isString),

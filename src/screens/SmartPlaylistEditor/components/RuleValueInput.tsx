@@ -1,13 +1,10 @@
 import { Row } from '@/components/Layout';
 import { StarInput } from '@/components/rating/Stars';
 import { Caption } from '@/components/Typography';
+import { LOVE_VALUES } from '@/domain/ratings/rating';
 import { VALUE_KINDS, type RuleDraft } from '@/domain/smartPlaylists/draft';
-import {
-    FORMAT_VALUES,
-    LOVE_VALUES,
-    MAX_RULE_NUMBER,
-    MAX_RULE_TEXT_LENGTH,
-} from '@/domain/smartPlaylists/rule';
+import { MAX_RULE_NUMBER, MAX_RULE_TEXT_LENGTH } from '@/domain/smartPlaylists/rule';
+import { TRACK_FORMATS } from '@/domain/tracks/track';
 import { t } from '@/i18n';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsSyncEnabled } from '@/store/settings/slice';
@@ -39,7 +36,7 @@ function ChoiceValue({ label, rule, onChange }: RuleValueInputProps) {
     const offersDislike = useAppSelector(selectIsSyncEnabled) || rule.valueText === 'dislike';
     const values =
         rule.field === 'format'
-            ? FORMAT_VALUES
+            ? TRACK_FORMATS
             : LOVE_VALUES.filter((love) => love !== 'dislike' || offersDislike);
     const options = values.map((value) => ({ value, label: t(`playlists.rule.choices.${value}`) }));
     return <PillPicker label={label} value={rule.valueText} options={options} onChange={onChange} />;

@@ -14,6 +14,7 @@ import { addQueueListeners } from './queue/listeners';
 import { addQuickRateListeners } from './quickRate/listeners';
 import { addRatingLinkListeners } from './ratingLinks/listeners';
 import { addScheduleListeners } from './schedules/listeners';
+import { addSharedListListeners } from './sharedLists/listeners';
 import { addSleepTimerListeners } from './sleepTimer/listeners';
 import { addBankPreviewListeners } from './soundBankActivity/listeners';
 import { addStorageListeners } from './storage/listeners';
@@ -42,6 +43,7 @@ export function addListeners(startListening: StartListening): void {
     addBackupListeners(startListening);
     addScheduleListeners(startListening);
     addSleepTimerListeners(startListening);
+    addSharedListListeners(startListening);
     addIncomingShareListeners(startListening);
     addCompanionListeners(startListening);
     addWatchListeners(startListening);

@@ -5,7 +5,7 @@ import type { SharedItem } from '@/domain/sharing/share';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsLibrarySettled } from '@/store/library/selectors';
 import { selectStars } from '@/store/ratings/selectors';
-import { selectTrackMatcher } from '@/store/sharedLists/selectors';
+import { selectTrackMatcher } from '@/store/tracks/selectors';
 
 /** Compares `items` with the user's music and stars, in chunks. Returns `undefined` until the first result. */
 export function useShareComparison(items: SharedItem[]): ShareComparison | undefined {

@@ -10,8 +10,7 @@ import { playlistTracksChanged } from '../playlistTracks/slice';
 import { playStatsStored } from '../playStats/slice';
 import { unresolvedReferencesChanged } from '../recovery/slice';
 import { scheduleUpdated, selectSchedules } from '../schedules/slice';
-import { selectTrackMatcher } from '../sharedLists/selectors';
-import { selectAllTracks } from '../tracks/selectors';
+import { selectAllTracks, selectTrackMatcher } from '../tracks/selectors';
 import type { AppThunk, RootState } from '../types';
 import { attachMissingLyrics, mergePlayStats } from './mergeTrackData';
 

@@ -1,18 +1,12 @@
 import { hasExtension } from '@/domain/files/fileNames';
 import { SHARE_FILE_EXTENSION } from '@/domain/sharing/payloadFormat';
 import { containsShareLink } from '@/domain/sharing/shareLink';
-import { appStarted, externalFileOpened, linkOpened } from '../lifecycle/actions';
-import { deleteOrphanedItems } from '../sharedLists/thunks';
+import { externalFileOpened, linkOpened } from '../lifecycle/actions';
 import type { StartListening } from '../types';
 import { shareReadEnded, shareReceived } from './slice';
 import { readShare } from './thunks';
 
 export function addIncomingShareListeners(startListening: StartListening): void {
-    startListening({
-        actionCreator: appStarted,
-        effect: (_action, { dispatch }) => dispatch(deleteOrphanedItems()),
-    });
-
     startListening({
         actionCreator: linkOpened,
         effect: ({ payload: url }, { dispatch }) => {

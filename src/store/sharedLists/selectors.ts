@@ -1,11 +1,10 @@
 import type { PlaylistSummary } from '@/domain/playlists/playlistReference';
 import { listMatchedTracks, matchItems } from '@/domain/sharing/compareShare';
 import type { SharedItem, SharedList } from '@/domain/sharing/share';
-import { createTrackMatcher } from '@/domain/tracks/createTrackMatcher';
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
 import { createSingleEntrySelector } from '../createSingleEntrySelector';
-import { selectAllTracks } from '../tracks/selectors';
+import { selectTrackMatcher } from '../tracks/selectors';
 import type { RootState } from '../types';
 import type { SharedListHeader } from './slice';
 
@@ -34,10 +33,6 @@ export const selectSharedListSummaries = createSingleEntrySelector(
         Object.values(headers)
             .sort((left, right) => right.receivedAt - left.receivedAt)
             .map(({ id, label }) => ({ kind: 'shared', id, name: t('sharing.list.name', { label }) })),
-);
-
-export const selectTrackMatcher = createSingleEntrySelector([selectAllTracks], (tracks) =>
-    createTrackMatcher(tracks),
 );
 
 /** Lists the items that this device has. Resolves with `null` if the list does not exist. */

@@ -1,4 +1,5 @@
 import { getEntry, listValues } from '@/domain/collections/shardedMap';
+import { createTrackMatcher } from '@/domain/tracks/createTrackMatcher';
 import { isLibraryTrackId, type Track } from '@/domain/tracks/track';
 import { createSingleEntrySelector } from '../createSingleEntrySelector';
 import {
@@ -18,6 +19,10 @@ export const selectImportedTracks = createSingleEntrySelector(
 export const selectAllTracks = createSingleEntrySelector(
     [selectLibraryTracks, selectImportedTracks],
     (libraryTracks, importedTracks): Track[] => libraryTracks.concat(importedTracks),
+);
+
+export const selectTrackMatcher = createSingleEntrySelector([selectAllTracks], (tracks) =>
+    createTrackMatcher(tracks),
 );
 
 export function selectTrack(state: RootState, trackId: string): Track | undefined {

@@ -3,8 +3,8 @@ import { encodeBackup } from '@/domain/backup/encodeBackup';
 import { readBackup } from '@/domain/backup/readBackup';
 import type { FileSystem } from '@/services/fileSystem/FileSystem';
 import { withTemporaryPath } from '@/services/fileSystem/temporaryFiles';
+import { writeChunks } from '@/services/fileSystem/writeChunks';
 import type { Logger } from '@/services/logger/Logger';
-import { writeChunks } from './writeChunks';
 
 /** Android's backup rules name this directory. */
 const BACKUP_DIRECTORY = 'backups';

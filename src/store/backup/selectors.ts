@@ -1,13 +1,10 @@
 import type { Backup, TrackReference } from '@/domain/backup/backup';
 import { preferencesSchema } from '@/domain/backup/backupFormat';
 import { listEntries, listValues } from '@/domain/collections/shardedMap';
-import type { Rating } from '@/domain/ratings/rating';
-import { hasRatingValue } from '@/domain/ratingsFile/ratingsFile';
 import { scheduleDefinitionSchema } from '@/domain/schedules/schedule';
 import { selectLibraryTrack } from '../library/selectors';
 import { selectHasStarted } from '../lifecycle/slice';
 import { selectAttachedLyrics } from '../lyrics/selectors';
-import { selectShownRating } from '../ratings/selectors';
 import { selectSchedules } from '../schedules/slice';
 import { selectSharedLists } from '../sharedLists/selectors';
 import type { RootState } from '../types';
@@ -67,23 +64,6 @@ export function selectBackup(state: RootState, createdAt: number): Backup {
         playStats,
         trackReferences: selectTrackReferences(state, new Set(referencedIds)),
     };
-}
-
-/** Lists each rating once, as it is shown. Linked records are merged under the key of their local track. */
-export function selectExportedRatings(state: RootState): Rating[] {
-    const linkedKeys = new Set(Array.from(state.ratingLinks.values()).flat());
-    const unlinkedRatings = listValues(state.ratings).filter(
-        ({ trackId }) => !linkedKeys.has(trackId) && !state.ratingLinks.has(trackId),
-    );
-    const mergedRatings = Array.from(state.ratingLinks.keys()).flatMap((ratingKey) => {
-        const shown = selectShownRating(state, ratingKey);
-        return shown ? { ...shown, trackId: ratingKey } : [];
-    });
-    return unlinkedRatings.concat(mergedRatings).filter(hasRatingValue);
-}
-
-export function selectHasRatings(state: RootState): boolean {
-    return Object.values(state.ratings).some((shard) => Object.values(shard).some(hasRatingValue));
 }
 
 /** The launch could not read the automatic backup that it needed. */

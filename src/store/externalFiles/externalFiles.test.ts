@@ -3,7 +3,7 @@ import { SETTLE_MS } from '@dev/testing/createTestDevice';
 import { setNextPick } from '@dev/testing/importFiles';
 import { launchWithSongs } from '@dev/testing/tracks';
 import { t } from '@/i18n';
-import { pickBackup } from '../backup/fileThunks';
+import { exportBackup, pickBackup } from '../backup/fileThunks';
 import { pickFilesToImport } from '../fileImport/thunks';
 import { pickShareFile } from '../incomingShare/thunks';
 import { pickLrcFile } from '../lyrics/thunks';
@@ -48,4 +48,13 @@ test('a backup is read although releasing its file fails', async () => {
     const backup = await settleTask(store.dispatch(pickBackup()));
 
     expect(backup?.ratings).toHaveLength(2);
+});
+
+test('an export succeeds although the share sheet of the last one never reported back', async () => {
+    const { store, services } = await launchWithSongs([]);
+    jest.spyOn(services.shareSheet, 'shareContent').mockReturnValueOnce(new Promise(() => undefined));
+    store.dispatch(exportBackup());
+    await jest.advanceTimersByTimeAsync(SETTLE_MS);
+
+    await expect(store.dispatch(exportBackup())).resolves.toBeUndefined();
 });

@@ -1,5 +1,5 @@
 import { reportProgress, type FileChunk, type ProgressOptions } from '@/domain/files/fileChunks';
-import type { FileSystem } from '@/services/fileSystem/FileSystem';
+import type { FileSystem } from './FileSystem';
 
 /** Touches run during each file call. It awaits no timer, because Android stops them in the background. */
 export async function writeChunks(

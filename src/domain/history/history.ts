@@ -24,8 +24,8 @@ export interface History {
 export const EMPTY_HISTORY: History = { pageCount: 0 };
 
 const ENTRIES_PER_PAGE = 20;
-const MAX_PAGE_COUNT = 50;
-export const MAX_ENTRY_COUNT = ENTRIES_PER_PAGE * MAX_PAGE_COUNT;
+export const MAX_ENTRY_COUNT = 1000;
+const MAX_PAGE_COUNT = MAX_ENTRY_COUNT / ENTRIES_PER_PAGE;
 
 /** Enough for an import that sets both fields of 100,000 tracks. */
 export const MAX_CHANGE_COUNT = 200_000;

@@ -2,7 +2,7 @@ import type { Share } from './share';
 import { createShareLink } from './shareLink';
 
 /** The capacity in bytes of a version 17 QR code (85 × 85 modules) at error correction level L. */
-export const MAX_QR_LINK_LENGTH = 644;
+const MAX_QR_LINK_LENGTH = 644;
 
 /** The message lists the items of the link, and stays readable however well they compress. */
 const MAX_LINK_ITEM_COUNT = 50;

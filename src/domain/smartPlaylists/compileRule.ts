@@ -1,11 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { TrackLookup } from '../browse/trackLookup';
 import { foldText } from '../text/foldText';
 import type { Track } from '../tracks/track';
 import type { Rule } from './rule';
 
 export type TrackPredicate = (track: Track) => boolean;
-
-const DAY_MS = 86_400_000;
 
 const COMPARISONS = {
     eq: (actual: unknown, expected: unknown) => actual === expected,
@@ -60,9 +59,13 @@ export function compileRule({ field, op, value }: Rule, lookup: TrackLookup, now
             return createPredicate(
                 (track) => getPlayStats(track).lastPlayedAt,
                 COMPARISONS[op],
-                nowMs - value * DAY_MS,
+                nowMs - value * millisecondsInDay,
             );
         case 'addedAt':
-            return createPredicate((track) => track.addedAt, COMPARISONS[op], nowMs - value * DAY_MS);
+            return createPredicate(
+                (track) => track.addedAt,
+                COMPARISONS[op],
+                nowMs - value * millisecondsInDay,
+            );
     }
 }

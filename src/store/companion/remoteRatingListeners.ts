@@ -6,15 +6,12 @@ import { selectIsTrackLoaded } from '../playback/slice';
 import { selectCurrentTrack } from '../queue/selectors';
 import { selectVisibleLove } from '../ratings/selectors';
 import { setStars, toggleLove } from '../ratings/tapThunks';
+import { selectIsSyncEnabled } from '../settings/slice';
 import type { AppThunk, RootState, StartListening } from '../types';
 
 function selectCurrentLove(state: RootState): Love {
     const track = selectCurrentTrack(state);
     return track ? selectVisibleLove(state, track.ratingKey) : 'none';
-}
-
-function selectCanDislike(state: RootState): boolean {
-    return state.settings.syncEnabled;
 }
 
 function handleRemoteRating(event: Extract<PlayerEvent, { type: 'remoteStars' | 'remoteLove' }>): AppThunk {
@@ -25,7 +22,7 @@ function handleRemoteRating(event: Extract<PlayerEvent, { type: 'remoteStars' | 
         }
         if (event.type === 'remoteStars') {
             dispatch(setStars(track, event.stars));
-        } else if (event.love === 'love' || selectCanDislike(getState())) {
+        } else if (event.love === 'love' || selectIsSyncEnabled(getState())) {
             dispatch(toggleLove(track, event.love));
         }
     };
@@ -45,11 +42,11 @@ export function addRemoteRatingListeners(startListening: StartListening): void {
     });
 
     startListening({
-        predicate: matchStateChange(selectIsTrackLoaded, selectCanDislike, selectCurrentLove),
+        predicate: matchStateChange(selectIsTrackLoaded, selectIsSyncEnabled, selectCurrentLove),
         effect: (_action, { getState, extra }) =>
             extra.player.setFeedbackControls({
                 love: selectCurrentLove(getState()),
-                canDislike: selectCanDislike(getState()),
+                canDislike: selectIsSyncEnabled(getState()),
             }),
     });
 }

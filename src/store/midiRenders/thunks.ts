@@ -1,6 +1,4 @@
 import { isLibraryTrackId, type Track } from '@/domain/tracks/track';
-import type { FileSystem } from '@/services/fileSystem/FileSystem';
-import { withTemporaryPath } from '@/services/fileSystem/temporaryFiles';
 import { libraryTrackDurationMeasured } from '../library/slice';
 import { selectCurrentBank } from '../soundBanks/slice';
 import { removeBankIfMissing } from '../soundBanks/thunks';
@@ -8,25 +6,7 @@ import type { AppThunk } from '../types';
 import { loadRenderedAudio } from './renderCache';
 import { selectRenderedAudioPath } from './selectors';
 import { renderEnded, renderProgressed, renderStored } from './slice';
-
-/** Calls `task` with the path of the MIDI file of `track`. A library file is copied into app storage first. */
-async function withMidiPath(
-    fileSystem: FileSystem,
-    track: Track,
-    task: (midiPath: string) => Promise<void>,
-): Promise<void> {
-    const { id, fileUri, title } = track;
-    if (fileUri === null) {
-        throw new Error(`track.fileUri is null for trackId ${id}`);
-    }
-    if (!isLibraryTrackId(id)) {
-        return task(fileUri);
-    }
-    return withTemporaryPath(fileSystem, async (midiPath) => {
-        await fileSystem.copyExternalFile({ uri: fileUri, name: title, size: null }, midiPath);
-        await task(midiPath);
-    });
-}
+import { withMidiPath } from './withMidiPath';
 
 function measureDuration(track: Track, midiPath: string): AppThunk<Promise<number>> {
     return async (dispatch, _getState, { midiRenderer }) => {

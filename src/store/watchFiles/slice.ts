@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { hasSameItems } from '@/domain/collections/arrays';
 import { watchStatusReported } from '../watch/slice';
 
 const initialState: { trackIds: string[] } = { trackIds: [] };
@@ -11,7 +12,7 @@ const slice = createSlice({
     extraReducers: (builder) =>
         builder.addCase(watchStatusReported, (state, { payload: { storedTrackIds } }) => {
             // The status is reported at every launch, and a new array would be written to storage.
-            if (JSON.stringify(storedTrackIds) !== JSON.stringify(state.trackIds)) {
+            if (!hasSameItems(storedTrackIds, state.trackIds)) {
                 state.trackIds = storedTrackIds;
             }
         }),

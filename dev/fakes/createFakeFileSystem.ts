@@ -1,8 +1,8 @@
 import { sleep } from '@/domain/async/sleep';
 import { getFileName } from '@/domain/files/fileNames';
 import { hashBytes } from '@/domain/files/hashBytes';
-import { createReadableFile } from '@/domain/files/readableFile';
 import type { ExternalFile, FileSystem } from '@/services/fileSystem/FileSystem';
+import { createReadableFile } from './createReadableFile';
 
 export const DEFAULT_FREE_BYTE_COUNT = 64e9;
 

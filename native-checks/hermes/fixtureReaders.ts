@@ -1,9 +1,10 @@
+import { createReadableFile } from '@dev/fakes/createReadableFile';
 import { readAudioMetadata } from '@/domain/audio/readAudioMetadata';
 import { encodeBackup } from '@/domain/backup/encodeBackup';
 import { readBackup } from '@/domain/backup/readBackup';
 import { parseRatingEvent } from '@/domain/companion/ratingEvent';
 import { hashBytes } from '@/domain/files/hashBytes';
-import { createReadableFile, readAllBytes, type ReadableFile } from '@/domain/files/readableFile';
+import { readAllBytes, type ReadableFile } from '@/domain/files/readableFile';
 import { parseLrc } from '@/domain/lyrics/parseLrc';
 import { readLrcText } from '@/domain/lyrics/readLrcText';
 import { encodeRatingsCsv } from '@/domain/ratingsFile/encodeRatingsCsv';

@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import fc from 'fast-check';
 import { createRandom } from '@dev/demo/createRandom';
+import { createReadableFile } from '@dev/fakes/createReadableFile';
 import { readFixture, readJsonFixture } from '@dev/testing/fixtures';
-import { createReadableFile } from '../files/readableFile';
 import type { ParsedLyrics } from '../lyrics/lyrics';
 import { readAudioLyrics, readAudioMetadata, type AudioMetadata } from './readAudioMetadata';
 

@@ -1,6 +1,6 @@
 import { gunzipSync } from 'node:zlib';
+import { createReadableFile } from '@dev/fakes/createReadableFile';
 import { editSampleBackup, encodeBackupFile, SAMPLE_BACKUP } from '@dev/testing/backups';
-import { createReadableFile } from '../files/readableFile';
 import { encodeText } from '../text/encodeText';
 import { hashText } from '../text/hashText';
 import { BackupError, MAX_BACKUP_RATING_COUNT, MAX_BACKUP_SIZE } from './backup';

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { generateLibraryXml } from '@dev/demo/generateLibraryXml';
+import { createReadableFile } from '@dev/fakes/createReadableFile';
 import { loveArbitrary, PROPERTY_OPTIONS, starsArbitrary } from '@dev/testing/arbitraries';
 import { joinFileChunks } from '@dev/testing/backups';
 import { readFixture, readJsonFixture } from '@dev/testing/fixtures';
 import { createTestTrack } from '@dev/testing/tracks';
-import { createReadableFile } from '../files/readableFile';
 import { createRating, type RatingValues } from '../ratings/rating';
 import { decodeText } from '../text/decodeText';
 import { encodeText } from '../text/encodeText';

@@ -1,5 +1,6 @@
 import { inflateRawSync } from 'node:zlib';
 import fc from 'fast-check';
+import { createReadableFile } from '@dev/fakes/createReadableFile';
 import { loveArbitrary, PROPERTY_OPTIONS, starsArbitrary } from '@dev/testing/arbitraries';
 import { readFixture } from '@dev/testing/fixtures';
 import {
@@ -8,7 +9,6 @@ import {
     createSharedItem,
     generateSharedItems,
 } from '@dev/testing/shares';
-import { createReadableFile } from '../files/readableFile';
 import { decodeText } from '../text/decodeText';
 import { decodeShare, readShareFile } from './decodeShare';
 import { encodeShare } from './encodeShare';

@@ -1,3 +1,4 @@
+import { createReadableFile } from '@dev/fakes/createReadableFile';
 import { editSampleBackup, encodeBackupFile, SAMPLE_BACKUP, settleTask } from '@dev/testing/backups';
 import { createTestDevice, SETTLE_MS, type TestDevice } from '@dev/testing/createTestDevice';
 import { importFiles } from '@dev/testing/importFiles';
@@ -5,7 +6,6 @@ import { saveTestSchedule } from '@dev/testing/schedules';
 import { getStarsByTitle, getTrackByTitle, launchWithSongs } from '@dev/testing/tracks';
 import { readBackup } from '@/domain/backup/readBackup';
 import { listValues } from '@/domain/collections/shardedMap';
-import { createReadableFile } from '@/domain/files/readableFile';
 import { createTrackTarget } from '@/domain/schedules/scheduleTarget';
 import type { AppStore } from '../createStore';
 import { addPlaylistTracks, createPlaylist } from '../playlists/thunks';

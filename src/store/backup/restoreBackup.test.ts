@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { gunzipSync } from 'fflate';
+import { createReadableFile } from '@dev/fakes/createReadableFile';
 import { loveArbitrary, PROPERTY_OPTIONS, ratingArbitrary, starsArbitrary } from '@dev/testing/arbitraries';
 import { getLastSharedFile, SAMPLE_BACKUP, settleTask } from '@dev/testing/backups';
 import { saveTestSchedule } from '@dev/testing/schedules';
 import { getTrackByTitle, launchWithSongs } from '@dev/testing/tracks';
 import { readBackup } from '@/domain/backup/readBackup';
 import { listEntries } from '@/domain/collections/shardedMap';
-import { createReadableFile } from '@/domain/files/readableFile';
 import { createTrackTarget } from '@/domain/schedules/scheduleTarget';
 import { APPEARANCES, AUTOPLAY_MODES, DEFAULT_PREFERENCES, RATING_SOURCES } from '@/domain/settings/settings';
 import { createSmartPlaylist } from '@/domain/smartPlaylists/smartPlaylist';

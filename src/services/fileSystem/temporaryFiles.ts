@@ -1,5 +1,5 @@
 import { createId } from '@/domain/ids/createId';
-import { TEMPORARY_DIRECTORY, type ExternalFile, type FileSystem } from './FileSystem';
+import { TEMPORARY_DIRECTORY, type FileSystem } from './FileSystem';
 
 /** Calls `task` with a new temporary path, and afterwards deletes whatever is still there. */
 export async function withTemporaryPath<Result>(

@@ -89,6 +89,8 @@ export class SyncEngine {
         const { readErrors } = await pullRemoteRatings(session, cloudStore);
         await this.runPush();
         advanceCursor(session, await cloudStore.compactFiles(session.getState().sync.cursor));
+        // A push can fail during a compaction, and the success below would cancel its retry.
+        await this.runPush();
         if (readErrors.length > 0) {
             throw readErrors[0];
         }

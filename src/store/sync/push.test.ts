@@ -1,7 +1,9 @@
 import { SLOW_REQUEST_MS } from '@dev/fakes/createFakeSyncDirectory';
 import { getCloudStars, launchSyncedDevice, PUSH_DEADLINE_MS, rateTrack, syncNow } from '@dev/testing/sync';
+import { sleep } from '@/domain/async/sleep';
 import { COMPACTION_FILE_COUNT } from '@/domain/sync/syncCursor';
 import { REQUEST_TIMEOUT_MS } from '@/services/cloud/addRequestTimeout';
+import type { AppStore } from '../createStore';
 import { settingsChanged } from '../settings/slice';
 import { selectPendingCount, selectSyncProblem, selectSyncStatus } from './selectors';
 
@@ -134,14 +136,35 @@ describe('after a failure', () => {
     });
 });
 
-test('many pushes are compacted into one file', async () => {
-    const { store, directory } = await launchSyncedDevice();
-
+async function pushUntilCompaction(store: AppStore): Promise<void> {
     for (let pushIndex = 0; pushIndex < COMPACTION_FILE_COUNT; pushIndex++) {
         rateTrack(store, 'Canopy', { stars: (pushIndex % 5) + 1 });
         await jest.advanceTimersByTimeAsync(PUSH_DEADLINE_MS);
     }
+}
+
+test('many pushes are compacted into one file', async () => {
+    const { store, directory } = await launchSyncedDevice();
+
+    await pushUntilCompaction(store);
 
     expect(directory.files.size).toBe(1);
     expect(getCloudStars(directory)).toEqual({ Canopy: 5 });
+});
+
+test('a push that fails during a compaction is retried', async () => {
+    const { store, directory } = await launchSyncedDevice();
+    const { deleteFile } = directory;
+    jest.spyOn(directory, 'deleteFile').mockImplementationOnce(async (name) => {
+        directory.setMode('refusing');
+        rateTrack(store, 'Lichen', { stars: 2 });
+        await sleep(PUSH_DEADLINE_MS);
+        directory.setMode('online');
+        await deleteFile(name);
+    });
+
+    await pushUntilCompaction(store);
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(getCloudStars(directory).Lichen).toBe(2);
 });

@@ -1,4 +1,3 @@
-import { createReadableFile } from '@dev/fakes/createReadableFile';
 import { readAudioMetadata } from '@/domain/audio/readAudioMetadata';
 import { encodeBackup } from '@/domain/backup/encodeBackup';
 import { readBackup } from '@/domain/backup/readBackup';
@@ -13,6 +12,7 @@ import { readShareFile } from '@/domain/sharing/decodeShare';
 import { createShareLink, readShareLink } from '@/domain/sharing/shareLink';
 import { decodeSyncFile, encodeSyncFiles } from '@/domain/sync/syncFile';
 import { decodeText } from '@/domain/text/decodeText';
+import { createReadableFile } from '../../dev/fakes/createReadableFile';
 
 export type Outcome = { result: unknown } | { errorName: string };
 

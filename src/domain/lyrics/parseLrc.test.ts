@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { PROPERTY_OPTIONS } from '@dev/testing/arbitraries';
 import { readFixture, readJsonFixture } from '@dev/testing/fixtures';
 import { decodeText } from '../text/decodeText';
 import type { ParsedLyrics } from './lyrics';
@@ -49,7 +50,7 @@ test('timed lines in any order come back in time order', () => {
                 [...lines].sort((left, right) => left.timeMs - right.timeMs),
             );
         }),
-        { seed: 1 },
+        PROPERTY_OPTIONS,
     );
 });
 
@@ -60,6 +61,6 @@ test('the line ending never changes the result', () => {
         fc.property(fc.array(line), fc.constantFrom('\r', '\r\n'), (lines, lineEnding) => {
             expect(parseLrc(lines.join(lineEnding))).toEqual(parseLrc(lines.join('\n')));
         }),
-        { seed: 1 },
+        PROPERTY_OPTIONS,
     );
 });

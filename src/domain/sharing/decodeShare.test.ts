@@ -13,6 +13,7 @@ import { decodeText } from '../text/decodeText';
 import { decodeShare, readShareFile } from './decodeShare';
 import { encodeShare } from './encodeShare';
 import { HEADER_BYTE_COUNT, MAX_SHARE_BYTE_COUNT } from './payloadFormat';
+import { ShareError } from './ShareError';
 import { createShareLink, readShareLink } from './shareLink';
 
 const SHARE = { label: 'Maya', items: generateSharedItems(5) };
@@ -96,7 +97,11 @@ describe('an invalid payload', () => {
                 const flipped = payload.map((byte, index) =>
                     index === flippedIndex ? byte ^ (1 << bitIndex) : byte,
                 );
-                expect(await decodeShare(flipped).catch(() => SHARE)).toMatchObject(SHARE);
+                const result = await decodeShare(flipped).catch((error: unknown) => error);
+
+                expect(result).toEqual(
+                    result instanceof Error ? expect.any(ShareError) : expect.objectContaining(SHARE),
+                );
             }),
             PROPERTY_OPTIONS,
         );

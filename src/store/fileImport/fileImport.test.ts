@@ -267,25 +267,41 @@ describe('deleting', () => {
         expect(fileSystem.listAllPaths().filter((path) => path.startsWith('audio'))).toEqual([]);
     });
 
-    test('removes the rating and the lyrics, so a second import starts without them', async () => {
-        const { device, store } = await launchWithFiles(['audio/no_tags.mp3', createLrcFile('no_tags.lrc')]);
+    test('removes the rating, so a second import starts without it', async () => {
+        const { device, store } = await launchWithFiles(['audio/no_tags.mp3']);
         store.dispatch(setStars(getTrackByTitle(store, 'no_tags'), 5));
 
         await deleteTrack(store, 'no_tags');
         await importFiles(device, store, ['audio/no_tags.mp3']);
 
         expect(getStarsByTitle(store, 'no_tags')).toBe(0);
+    });
+
+    test('removes the lyrics, so a second import starts without them', async () => {
+        const { device, store } = await launchWithFiles(['audio/no_tags.mp3', createLrcFile('no_tags.lrc')]);
+
+        await deleteTrack(store, 'no_tags');
+        await importFiles(device, store, ['audio/no_tags.mp3']);
+
         expect(selectAttachedLyrics(store.getState())).toEqual([]);
     });
 
-    test('keeps the rating and the cover that another track shares', async () => {
-        const files = ['audio/large_cover.mp3', copyFixture('large_cover.mp3', 'second.mp3', 1)];
-        const { store, fileSystem } = await launchWithFiles(files);
+    const TWO_COPIES = ['audio/large_cover.mp3', copyFixture('large_cover.mp3', 'second.mp3', 1)];
+
+    test('keeps the rating that another track shares', async () => {
+        const { store } = await launchWithFiles(TWO_COPIES);
         store.dispatch(setStars(getTrackByTitle(store, 'Billboard Moth'), 4));
 
         await deleteTrack(store, 'Billboard Moth');
 
         expect(getStarsByTitle(store, 'Billboard Moth')).toBe(4);
+    });
+
+    test('keeps the cover that another track shares', async () => {
+        const { store, fileSystem } = await launchWithFiles(TWO_COPIES);
+
+        await deleteTrack(store, 'Billboard Moth');
+
         expect(fileSystem.listAllPaths()).toContain(getTrackByTitle(store, 'Billboard Moth').artworkId);
     });
 });

@@ -2,7 +2,7 @@ import type { FakeServices } from '@dev/fakes/createFakeServices';
 import { advanceMinutes, launchWithSchedule, saveTestSchedule } from '@dev/testing/schedules';
 import { createTestTrack, getTrackByTitle } from '@dev/testing/tracks';
 import { createPlaylistTarget, createTrackTarget } from '@/domain/schedules/scheduleTarget';
-import type { SmartPlaylist } from '@/domain/smartPlaylists/smartPlaylist';
+import { createSmartPlaylist } from '@/domain/smartPlaylists/smartPlaylist';
 import { TEMPLATES } from '@/domain/smartPlaylists/templates';
 import type { AppStore } from '../createStore';
 import { importedTrackDeleted, importedTracksStored } from '../importedTracks/slice';
@@ -12,15 +12,7 @@ import { setStars } from '../ratings/tapThunks';
 import { smartPlaylistDeleted, smartPlaylistStored } from '../smartPlaylists/slice';
 import { selectSchedule } from './slice';
 
-const TOP_RATED: SmartPlaylist = {
-    ...TEMPLATES.topRated,
-    id: 'top',
-    name: 'Top Rated',
-    createdAt: 0,
-    source: 'both',
-    match: 'all',
-    randomSeed: '',
-};
+const TOP_RATED = createSmartPlaylist('Top Rated', TEMPLATES.topRated);
 
 function getSchedule(store: AppStore) {
     return selectSchedule(store.getState(), 'morning');

@@ -7,7 +7,7 @@ import { createSongConverter } from './createSongConverter';
 import type { LibraryPermission, LibraryPlaylist, MusicLibrary } from './MusicLibrary';
 
 /** Small enough that converting one page delays no tap. */
-const PAGE_SIZE = 1000;
+const PAGE_SIZE = 500;
 const MAX_ARTWORK_REQUEST_COUNT = 4;
 
 export interface MusicLibraryOptions extends Pick<MusicLibrary, 'hasRatings' | 'canPlayCatalog'> {

@@ -73,7 +73,7 @@ test('a long scan shows its progress', async () => {
 
     await advanceTime(2000);
 
-    expect(screen.getByRole('progressbar', { name: '1,000 of 2,500 songs' })).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar', { name: '500 of 2,500 songs' })).toBeOnTheScreen();
 });
 
 test('"Try again" repeats a failed scan', async () => {

@@ -1,3 +1,4 @@
+import { dragRow } from '../support/dragRow';
 import { openTab } from '../support/library';
 import { expect, test, type PreviewDriver } from '../support/test';
 
@@ -7,22 +8,6 @@ function getTopRowText(app: PreviewDriver): Promise<string> {
         const { left, top } = list.getBoundingClientRect();
         return document.elementFromPoint(left + 100, top + 30)?.closest('button')?.textContent ?? '';
     });
-}
-
-async function dragToTop(app: PreviewDriver, title: string): Promise<void> {
-    const attemptOptions = { timeout: 5000 };
-    const handle = app.getButton(`Reorder ${title}`);
-    const firstHandle = app.getButton(/^Reorder /);
-    await handle.hover();
-    await app.page.mouse.down();
-    try {
-        await expect(handle).not.toHaveCSS('opacity', '1', attemptOptions);
-        const { x = 0, y = 0 } = (await firstHandle.boundingBox()) ?? {};
-        await app.page.mouse.move(x + 22, y + 10, { steps: 20 });
-    } finally {
-        await app.page.mouse.up();
-    }
-    await expect(firstHandle).toHaveAccessibleName(`Reorder ${title}`, attemptOptions);
 }
 
 test('the A–Z index jumps to a letter of a 50,000-song library', async ({ app }) => {
@@ -43,8 +28,7 @@ test('dragging a song reorders a playlist', async ({ app }) => {
     await app.tapButton('More');
     await app.tapButton('Reorder or remove tracks');
 
-    // A drag misses the handle while the sheet is still sliding in.
-    await expect(() => dragToTop(app, 'Arithmetic')).toPass();
+    await dragRow(app, 'Arithmetic', 0);
     await app.tapButton('Close');
     await app.tapButton('Play');
 

@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Image, StyleSheet, View, type FlexStyle } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 import { AlbumGradient } from './AlbumGradient';
@@ -18,18 +18,25 @@ const Colors = styled.View`
     flex: 1;
     margin: 2px;
     overflow: hidden;
-    opacity: 0.55;
 `;
 
-/** Blurred artwork that fades into the page. `style` gives its absolute position and size. */
-export function ArtworkGlow({ track, style }: { track: ArtworkTrack; style: StyleProp<ViewStyle> }) {
+interface ArtworkGlowProps {
+    track: ArtworkTrack;
+    /** The absolute position and size. */
+    bounds: FlexStyle;
+    /** Applies to the artwork only: Android applies a parent's opacity to each child, which exposes the edges. */
+    opacity?: number;
+}
+
+/** Blurred artwork that fades into the page. */
+export function ArtworkGlow({ track, bounds, opacity = 0.55 }: ArtworkGlowProps) {
     const { colors } = useTheme();
     const gradientId = useId();
     const url = useArtworkUrl(track, 'thumbnail');
 
     return (
-        <View aria-hidden style={[{ position: 'absolute', pointerEvents: 'none' }, style]}>
-            <Colors>
+        <View aria-hidden style={[{ position: 'absolute', pointerEvents: 'none' }, bounds]}>
+            <Colors style={{ opacity }}>
                 {url === null && <AlbumGradient track={track} />}
                 {typeof url === 'string' && (
                     <Image source={{ uri: url }} blurRadius={48} style={StyleSheet.absoluteFill} />

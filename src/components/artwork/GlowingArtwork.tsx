@@ -35,7 +35,7 @@ export function GlowingArtwork({
     const inset = -size * GLOW_SPREAD;
     return (
         <Container>
-            <ArtworkGlow track={track} style={{ top: inset, right: inset, bottom: inset, left: inset }} />
+            <ArtworkGlow track={track} bounds={{ top: inset, right: inset, bottom: inset, left: inset }} />
             <Shadow style={ARTWORK_SHADOW}>{children ?? <Artwork track={track} size={size} />}</Shadow>
         </Container>
     );

@@ -11,7 +11,9 @@ type RequestOffset = (offset: number) => () => void;
 
 const RequestOffsetContext = createContext<RequestOffset | null>(null);
 
-const Overlay = styled(Column)`
+const NOTICE_GAP = 8;
+
+const Overlay = styled.KeyboardAvoidingView`
     position: absolute;
     left: ${PAGE_MARGIN}px;
     right: ${PAGE_MARGIN}px;
@@ -23,7 +25,7 @@ export function useNoticeOffset(offset: number): void {
     useFocusEffect(useCallback(() => requestOffset?.(offset), [offset, requestOffset]));
 }
 
-/** Shows the store's notice, and any failure to save, above every screen and sheet. */
+/** Shows the store's notice, and any failure to save, above every screen, sheet and the keyboard. */
 export function NoticeProvider({ children }: PropsWithChildren) {
     const { bottom } = useSafeAreaInsets();
     const [activeRequest, setActiveRequest] = useState<{ offset: number } | null>(null);
@@ -38,9 +40,15 @@ export function NoticeProvider({ children }: PropsWithChildren) {
     return (
         <RequestOffsetContext value={requestOffset}>
             {children}
-            <Overlay $gap={8} style={{ bottom: bottom + (activeRequest?.offset ?? 0) + 8 }}>
-                <WriteErrorToast />
-                <NoticeToast />
+            <Overlay
+                behavior="position"
+                keyboardVerticalOffset={NOTICE_GAP}
+                style={{ bottom: bottom + (activeRequest?.offset ?? 0) + NOTICE_GAP }}
+            >
+                <Column $gap={NOTICE_GAP}>
+                    <WriteErrorToast />
+                    <NoticeToast />
+                </Column>
             </Overlay>
         </RequestOffsetContext>
     );

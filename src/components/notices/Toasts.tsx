@@ -1,12 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type PropsWithChildren } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import styled, { ThemeProvider } from 'styled-components/native';
 import { t } from '@/i18n';
 import { undoNoticedChange } from '@/store/history/thunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { noticeDismissed, selectNotice } from '@/store/notice/slice';
 import { darkTheme, floatingShadow, radii } from '@/theme';
+import { useAnnouncement } from '../accessibility/useAnnouncement';
 import { IconButton } from '../buttons/IconButton';
 import { TextButton } from '../buttons/TextButton';
 import { Row } from '../Layout';
@@ -30,9 +30,7 @@ const Message = styled(BodyText)`
 
 /** Dark in both themes, so that it stands out from the page. */
 function Toast({ message, children }: PropsWithChildren<{ message: string }>) {
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(message);
-    }, [message]);
+    useAnnouncement(message);
 
     return (
         <ThemeProvider theme={darkTheme}>

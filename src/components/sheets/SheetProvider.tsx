@@ -65,7 +65,13 @@ export function SheetProvider({ children }: PropsWithChildren) {
         (element: ReactElement) => {
             const id = ++lastId.current;
             const routeKey = navigation?.getCurrentRoute()?.key;
+            let isOpen = true;
             function closeSheet() {
+                // The end of the closing animation calls this again, when the next sheet can have the keyboard.
+                if (!isOpen) {
+                    return;
+                }
+                isOpen = false;
                 Keyboard.dismiss();
                 setSheets((current) =>
                     current.map((sheet) => (sheet.id === id ? { ...sheet, isClosing: true } : sheet)),
@@ -104,7 +110,10 @@ export function SheetProvider({ children }: PropsWithChildren) {
             {sheets.map((sheet) => (
                 <View
                     key={sheet.id}
+                    // Without it, Fabric re-parents the sheet's native views whenever the props below change.
+                    collapsable={false}
                     aria-hidden={sheet !== topSheet}
+                    onAccessibilityEscape={sheet.closeSheet}
                     style={[StyleSheet.absoluteFill, sheet.isClosing && { pointerEvents: 'none' }]}
                 >
                     <CurrentSheetContext value={sheet}>{sheet.element}</CurrentSheetContext>

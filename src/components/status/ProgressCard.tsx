@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { t } from '@/i18n';
 import { MIN_TOUCH_SIZE } from '@/theme';
+import { getProgressProps } from '../accessibility/getProgressProps';
 import { TextButton } from '../buttons/TextButton';
 import { Card, Row } from '../Layout';
 import { Label } from '../Typography';
@@ -35,14 +36,7 @@ export function ProgressCard({ title, fraction, onCancel }: ProgressCardProps) {
                 <ProgressTitle>{title}</ProgressTitle>
                 {onCancel && <TextButton title={t('common.cancel')} onPress={onCancel} />}
             </Header>
-            <View
-                accessible
-                role="progressbar"
-                aria-label={title}
-                aria-valuemin={0}
-                aria-valuemax={100}
-                aria-valuenow={Math.round(fraction * 100) || 0}
-            >
+            <View {...getProgressProps(title, fraction)}>
                 <ProgressBar fraction={fraction} />
             </View>
         </Container>

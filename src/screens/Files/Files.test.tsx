@@ -129,13 +129,19 @@ describe('a row', () => {
         expect(getStarControl('Two Buttons')).toHaveAccessibilityValue({ text: '2 stars' });
     });
 
-    test('is deleted only after a confirmation', async () => {
+    test('stays when its deletion is cancelled', async () => {
         await renderFiles([FLAC_FIXTURE]);
         await pressSwipeButton('Delete');
-        await pressButton('Cancel');
-        expect(queryRow(FLAC_TITLE)).toBeOnTheScreen();
 
+        await pressButton('Cancel');
+
+        expect(queryRow(FLAC_TITLE)).toBeOnTheScreen();
+    });
+
+    test('is deleted after a confirmation', async () => {
+        await renderFiles([FLAC_FIXTURE]);
         await pressSwipeButton('Delete');
+
         await pressButton('Delete');
 
         expect(queryRow(FLAC_TITLE)).toBeNull();

@@ -13,8 +13,10 @@ import { LyricsBody } from './components/LyricsBody';
 import { LyricsFooter } from './components/LyricsFooter';
 import { LyricsHeader } from './components/LyricsHeader';
 
-/** Fainter than on Now Playing, because text lies on it. */
-const GLOW_STYLE = { top: '-27%', left: '-70%', width: '240%', height: '74%', opacity: 0.36 } as const;
+const GLOW_BOUNDS = { top: '-27%', left: '-70%', width: '240%', height: '74%' } as const;
+
+/** Lower than on Now Playing, because the glow is behind text. */
+const GLOW_OPACITY = 0.2;
 
 export function LyricsScreen() {
     const dispatch = useAppDispatch();
@@ -29,7 +31,7 @@ export function LyricsScreen() {
 
     return track ? (
         <Screen>
-            <ArtworkGlow track={track} style={GLOW_STYLE} />
+            <ArtworkGlow track={track} bounds={GLOW_BOUNDS} opacity={GLOW_OPACITY} />
             <LyricsHeader track={track} />
             <Fill>
                 <LyricsBody track={track} />

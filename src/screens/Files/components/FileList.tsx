@@ -2,12 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useRef } from 'react';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import styled from 'styled-components/native';
+import { TAB_LIST_PROPS } from '@/components/lists/listProps';
 import { StrongCaption } from '@/components/Typography';
 import { filterByQuery } from '@/domain/search/search';
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
 import { NoSearchResults } from '@/screens/Library/components/SearchFeedback';
-import { TAB_LIST_PROPS } from '@/screens/Library/tabListProps';
 import { useAppDispatch } from '@/store/hooks';
 import { playTracks } from '@/store/queue/thunks';
 import type { UnreadableFile } from '@/store/unreadableFiles/slice';
@@ -20,9 +20,6 @@ interface FileListProps {
     unreadableFiles: readonly UnreadableFile[];
     query: string;
 }
-
-/** New files arrive at the top, and must not be hidden above the rows that were visible. */
-const SHOW_INSERTED_ROWS = { disabled: true };
 
 const ImportedHeading = styled(StrongCaption)`
     padding: 12px ${PAGE_MARGIN}px 6px;
@@ -61,7 +58,6 @@ export function FileList({ tracks, unreadableFiles, query }: FileListProps) {
             data={items}
             keyExtractor={(item) => ('refusal' in item ? `error:${item.name}` : item.id)}
             getItemType={(item) => ('refusal' in item ? 'error' : 'track')}
-            maintainVisibleContentPosition={SHOW_INSERTED_ROWS}
             onScrollBeginDrag={() => setOpenRow(null)}
             ListHeaderComponent={hasHeadings ? UnreadableFilesHeader : null}
             renderItem={({ item, index }) =>

@@ -36,7 +36,7 @@ export function SaveButton({ share }: { share: DecodedShare }) {
         return (
             <>
                 <Icon icon={Check} size={20} color="accent" strokeWidth={2.2} />
-                <Fill aria-live="polite">
+                <Fill accessible aria-live="polite">
                     <Label maxFontSizeMultiplier={COMPACT_FONT_SCALE}>{t('sharing.import.saved')}</Label>
                 </Fill>
                 <Button fillsRow variant="primary" title={t('sharing.import.open')} onPress={openList} />

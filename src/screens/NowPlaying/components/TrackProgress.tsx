@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { getProgressProps } from '@/components/accessibility/getProgressProps';
 import { CaptionedProgress } from '@/components/player/CaptionedProgress';
 import { SeekBar } from '@/components/player/SeekBar';
 import type { Track } from '@/domain/tracks/track';
@@ -14,14 +15,7 @@ export function TrackProgress({ track }: { track: Track }) {
     }
     const percent = Math.round(fraction * 100);
     return (
-        <View
-            accessible
-            role="progressbar"
-            aria-label={t('midi.preparing')}
-            aria-valuemin={0}
-            aria-valuemax={100}
-            aria-valuenow={percent}
-        >
+        <View {...getProgressProps(t('midi.preparing'), fraction)}>
             <CaptionedProgress
                 fraction={fraction}
                 color="star"

@@ -1,8 +1,9 @@
 import styled from 'styled-components/native';
 import { Touchable } from '@/components/buttons/Touchable';
+import { FieldError } from '@/components/form/FieldError';
 import { Card, Column, Row } from '@/components/Layout';
 import { useIsNarrowScreen } from '@/components/screen/useIsNarrowScreen';
-import { Caption, StrongCaption } from '@/components/Typography';
+import { StrongCaption } from '@/components/Typography';
 import { t } from '@/i18n';
 import { DayBadge } from '@/screens/Schedules/components/DayBadge';
 import { formatWeekday, WEEKDAYS } from '@/screens/Schedules/weekdays';
@@ -52,11 +53,7 @@ export function DaySelector({ days, onChange }: { days: number[]; onChange: (day
                     </DayButton>
                 ))}
             </Days>
-            {days.length === 0 && (
-                <Caption $color="danger" role="alert">
-                    {t('schedules.editor.daysRequired')}
-                </Caption>
-            )}
+            {days.length === 0 && <FieldError message={t('schedules.editor.daysRequired')} />}
         </Column>
     );
 }

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { parseCsvHeader, parseCsvRow, type CsvHeader } from './csvRows';
-import { RatingsFileError, type RatingsFileTrack, type RatingsParser } from './ratingsFile';
+import { RatingsFileError, type ImportedRating, type RatingsParser } from './ratingsFile';
 
 const DELIMITERS = [',', ';', '\t'];
 
@@ -51,7 +51,7 @@ function detectDelimiter(firstChunk: string): string {
 }
 
 /** Parses CSV whose header is in the first chunk. */
-export function createCsvParser(onTrack: (track: RatingsFileTrack) => void): RatingsParser {
+export function createCsvParser(onTrack: (track: ImportedRating) => void): RatingsParser {
     let delimiter: string | undefined;
     let header: CsvHeader | null = null;
     let incompleteRow = '';

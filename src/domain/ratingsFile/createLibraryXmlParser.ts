@@ -1,7 +1,7 @@
 import sax from 'sax';
 import { convertToStars } from '../ratings/convertToStars';
 import type { Love } from '../ratings/rating';
-import { RatingsFileError, type RatingsFileTrack, type RatingsParser } from './ratingsFile';
+import { RatingsFileError, type ImportedRating, type RatingsParser } from './ratingsFile';
 
 /** Element depths in `<plist><dict><key>Tracks</key><dict><dict><key>Name</key>`. */
 const SECTION_DEPTH = 3;
@@ -28,7 +28,7 @@ function getLove(fields: TrackFields): Love {
     return fields.get('Disliked') === true ? 'dislike' : 'none';
 }
 
-function convertTrack(fields: TrackFields): RatingsFileTrack {
+function convertTrack(fields: TrackFields): ImportedRating {
     const isInheritedFromAlbum = fields.get('Rating Computed') === true;
     return {
         title: getText(fields, 'Name') ?? '',
@@ -42,7 +42,7 @@ function convertTrack(fields: TrackFields): RatingsFileTrack {
 }
 
 /** Parses the property list that iTunes and Music export, holding one track at a time. */
-export function createLibraryXmlParser(onTrack: (track: RatingsFileTrack) => void): RatingsParser {
+export function createLibraryXmlParser(onTrack: (track: ImportedRating) => void): RatingsParser {
     const parser = sax.parser(true, { position: false });
     const fields: TrackFields = new Map();
     let depth = 0;

@@ -1,6 +1,6 @@
 import { convertToStars } from '../ratings/convertToStars';
 import type { Love } from '../ratings/rating';
-import { RatingsFileError, type RatingsFileTrack } from './ratingsFile';
+import { RatingsFileError, type ImportedRating } from './ratingsFile';
 
 /**
  * A cell that is exported with a leading apostrophe, so that a spreadsheet does not evaluate it. It includes
@@ -9,7 +9,7 @@ import { RatingsFileError, type RatingsFileTrack } from './ratingsFile';
 export const FORMULA_CELL = /^'*[\s=+\-@]/;
 
 /** The index of each column, or -1 if the file lacks it. */
-export interface CsvHeader extends Record<keyof RatingsFileTrack, number> {
+export interface CsvHeader extends Record<keyof ImportedRating, number> {
     columnCount: number;
 }
 
@@ -73,7 +73,7 @@ export function parseCsvRow(
     cells: readonly string[],
     header: CsvHeader,
     rowNumber: number,
-): RatingsFileTrack | null {
+): ImportedRating | null {
     const getCell = (index: number) => unescapeCell(cells[index]?.trim() ?? '');
     const title = getCell(header.title);
     if (title === '') {

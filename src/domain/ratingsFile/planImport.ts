@@ -3,7 +3,7 @@ import { isFieldUnset } from '../ratings/createInitialRating';
 import { UNRATED, type Rating, type RatingEdit, type RatingValues } from '../ratings/rating';
 import { createTrackMatcher } from '../tracks/createTrackMatcher';
 import type { Track } from '../tracks/track';
-import { hasRatingValue, type RatingsFileTrack } from './ratingsFile';
+import { hasRatingValue, type ImportedRating } from './ratingsFile';
 
 /** What importing a file would do. The file's unrated tracks are not part of it. */
 export interface ImportPlan {
@@ -13,7 +13,7 @@ export interface ImportPlan {
     additions: RatingEdit[];
     /** Edits that differ from a value which is set, or which the user cleared. */
     conflicts: RatingEdit[];
-    unmatched: RatingsFileTrack[];
+    unmatched: ImportedRating[];
 }
 
 interface Match extends RatingValues {
@@ -21,14 +21,14 @@ interface Match extends RatingValues {
 }
 
 /** If several of `fileTracks` describe one track, the first value of each field applies. */
-async function matchFileTracks(fileTracks: readonly RatingsFileTrack[], tracks: readonly Track[]) {
+async function matchFileTracks(fileTracks: readonly ImportedRating[], tracks: readonly Track[]) {
     const tracksByKey = new Map<string | null, Track>();
     await processInChunks(tracks, (chunk) =>
         chunk.forEach((track) => tracksByKey.set(track.ratingKey, track)),
     );
     const matchTrack = await createTrackMatcher(tracks);
     const matchesByKey = new Map<string, Match>();
-    const unmatched: RatingsFileTrack[] = [];
+    const unmatched: ImportedRating[] = [];
 
     await processInChunks(fileTracks, (chunk) => {
         for (const fileTrack of chunk.filter(hasRatingValue)) {
@@ -49,7 +49,7 @@ async function matchFileTracks(fileTracks: readonly RatingsFileTrack[], tracks: 
 }
 
 export async function planImport(
-    fileTracks: readonly RatingsFileTrack[],
+    fileTracks: readonly ImportedRating[],
     tracks: readonly Track[],
     getShownRating: (ratingKey: string) => Rating | undefined,
 ): Promise<ImportPlan> {

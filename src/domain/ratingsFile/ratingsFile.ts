@@ -6,7 +6,7 @@ export const MAX_RATINGS_FILE_SIZE = 500e6;
 export const MAX_RATINGS_FILE_TRACK_COUNT = 250_000;
 
 /** One track of a Library.xml or one row of a CSV file. */
-export interface RatingsFileTrack extends RatingValues, Omit<TrackIdentity, 'catalogId'> {
+export interface ImportedRating extends RatingValues, Omit<TrackIdentity, 'catalogId'> {
     /** The `key` cell or the `Persistent ID`. It identifies a track only in the library that wrote it. */
     ratingKey: string | null;
 }

@@ -10,7 +10,7 @@ import { decodeText } from '../text/decodeText';
 import { encodeText } from '../text/encodeText';
 import { createCsvParser } from './createCsvParser';
 import { encodeRatingsCsv } from './encodeRatingsCsv';
-import { MAX_RATINGS_FILE_SIZE, MAX_RATINGS_FILE_TRACK_COUNT, type RatingsFileTrack } from './ratingsFile';
+import { MAX_RATINGS_FILE_SIZE, MAX_RATINGS_FILE_TRACK_COUNT, type ImportedRating } from './ratingsFile';
 import { RATINGS_CHUNK_SIZE, readRatingsFile } from './readRatingsFile';
 
 const EXPECTED = readJsonFixture<Record<string, { description: string }>>('ratings', 'expected.json');
@@ -73,7 +73,7 @@ describe('CSV', () => {
         expect(expected).toHaveLength(3);
 
         for (let index = header.length; index <= text.length; index++) {
-            const tracks: RatingsFileTrack[] = [];
+            const tracks: ImportedRating[] = [];
             const parser = createCsvParser((track) => tracks.push(track));
             parser.write(text.slice(0, index));
             parser.write(text.slice(index));

@@ -7,7 +7,7 @@ import {
     assertRatingsFileSize,
     MAX_RATINGS_FILE_TRACK_COUNT,
     RatingsFileError,
-    type RatingsFileTrack,
+    type ImportedRating,
     type RatingsParser,
 } from './ratingsFile';
 
@@ -20,13 +20,13 @@ export const RATINGS_CHUNK_SIZE = 64 * 1024;
 export async function readRatingsFile(
     file: ReadableFile,
     options: ProgressOptions = {},
-): Promise<RatingsFileTrack[]> {
+): Promise<ImportedRating[]> {
     assertRatingsFileSize(file.size);
-    const tracks: RatingsFileTrack[] = [];
+    const tracks: ImportedRating[] = [];
     const decodeChunk = createChunkDecoder();
     let parser: RatingsParser | undefined;
 
-    function addTrack(track: RatingsFileTrack): void {
+    function addTrack(track: ImportedRating): void {
         if (tracks.length === MAX_RATINGS_FILE_TRACK_COUNT) {
             throw new RatingsFileError('tooManyTracks', `${file.name} has over ${tracks.length} tracks`);
         }

@@ -8,7 +8,7 @@ import { ListSheet } from '@/components/sheets/ListSheet';
 import { RowTexts } from '@/components/tracks/RowParts';
 import { Caption, Label, TabLabel } from '@/components/Typography';
 import { getVisibleLove, type RatingEdit } from '@/domain/ratings/rating';
-import type { RatingsFileTrack } from '@/domain/ratingsFile/ratingsFile';
+import type { ImportedRating } from '@/domain/ratingsFile/ratingsFile';
 import type { TrackQuery } from '@/domain/tracks/createTrackMatcher';
 import { t } from '@/i18n';
 import { useAppSelector } from '@/store/hooks';
@@ -90,7 +90,7 @@ export function ConflictsSheet({ conflicts }: { conflicts: RatingEdit[] }) {
     );
 }
 
-export function UnmatchedSheet({ tracks }: { tracks: RatingsFileTrack[] }) {
+export function UnmatchedSheet({ tracks }: { tracks: ImportedRating[] }) {
     const isSyncEnabled = useAppSelector(selectIsSyncEnabled);
     return (
         <TrackListSheet

@@ -102,6 +102,21 @@ describe('transport', () => {
         expect(player.state.currentItem?.title).toBe('Glaze');
     });
 
+    test('skipping past the saved tracks during the first scan does not end the queue', async () => {
+        const { device, services, store } = await launchWithSongs(['A', 'B', 'C', 'D', 'E', 'F']);
+        playAllTracks(store);
+        await jest.advanceTimersByTimeAsync(SETTLE_MS);
+        jest.spyOn(services.musicLibrary, 'getAccess').mockReturnValue(new Promise(() => undefined));
+        const scanningStore = await device.launchApp();
+
+        for (let skipCount = 0; skipCount < 5; skipCount++) {
+            scanningStore.dispatch(skipToNext());
+        }
+        await jest.advanceTimersByTimeAsync(SETTLE_MS);
+
+        expect(services.player.state).toMatchObject({ isPlaying: true, currentItem: { title: 'D' } });
+    });
+
     test('pausing while a track loads leaves the player silent', async () => {
         const { store, player } = await startPlayback();
 

@@ -1,5 +1,6 @@
 import { t } from '@/i18n';
 import type { RemoteCommand } from '@/services/player/Player';
+import { selectIsLibrarySettled } from '../library/selectors';
 import { noticeShown } from '../notice/slice';
 import { selectCurrentTrack, selectNextPlayableIndex, selectPreviousPlayableIndex } from '../queue/selectors';
 import { queueChanged } from '../queue/slice';
@@ -64,13 +65,18 @@ export function seekBy(offsetMs: number): AppThunk {
     return (dispatch, getState) => dispatch(seekTo(selectPositionMs(getState()) + offsetMs));
 }
 
+/** Until the first scan ends, only the next few library tracks of the queue are known. */
+function selectIsNextTrackUnscanned(state: RootState): boolean {
+    return !selectIsLibrarySettled(state) && state.queue.currentIndex + 1 < state.queue.trackIds.length;
+}
+
 /** Moves to the next playable track. After the last, a queue without excerpts stops at its first track. */
 export function skipToNext(options?: CueOptions): AppThunk {
     return (dispatch, getState) => {
         const nextIndex = selectNextPlayableIndex(getState());
         if (nextIndex !== null) {
             dispatch(cueTrack(nextIndex, options));
-        } else if (!getState().queue.playsExcerpts) {
+        } else if (!getState().queue.playsExcerpts && !selectIsNextTrackUnscanned(getState())) {
             dispatch(cueTrack(0, { shouldPlay: false }));
         }
     };

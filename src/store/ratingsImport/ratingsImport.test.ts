@@ -60,6 +60,22 @@ test('an imported rating is an initial value, which any real change defeats', as
     expect(listRatings()).toMatchObject([{ stars: 4, updatedAt: INITIAL_UPDATED_AT }]);
 });
 
+test('a preview waits for the first library scan', async () => {
+    const device = createTestDevice();
+    const { musicLibrary } = device.services;
+    musicLibrary.setSongs([CANOPY]);
+    jest.spyOn(musicLibrary, 'getAccess').mockReturnValueOnce(
+        new Promise((resolve) => setTimeout(resolve, 3000, 'granted')),
+    );
+    const { dispatch, getState } = await device.launchApp();
+    setNextPick(device, [{ name: 'ratings', bytes: createCsv('Canopy,Oda,4,') }]);
+
+    dispatch(previewRatingsImport());
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(getState().ratingsImport).toMatchObject({ plan: { additions: [{ values: { stars: 4 } }] } });
+});
+
 test('a rating that the user cleared is a conflict', async () => {
     const { previewFile, rateTracks } = await launchWithLibrary([CANOPY]);
     rateTracks({ stars: 0 });

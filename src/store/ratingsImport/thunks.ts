@@ -7,6 +7,7 @@ import { t } from '@/i18n';
 import type { ExternalFile } from '@/services/fileSystem/FileSystem';
 import { pickFiles, readExternalFile } from '../externalFiles/thunks';
 import { revertHistoryEntry } from '../history/thunks';
+import { waitForLibrary } from '../library/waitForLibrary';
 import { noticeShown } from '../notice/slice';
 import { changeRatingsInChunks } from '../ratings/changeRatingsInChunks';
 import { selectShownRating } from '../ratings/selectors';
@@ -36,6 +37,7 @@ function createPreview(file: ExternalFile, taskId: string): AppThunk<Promise<Rat
             if (!fileTracks.some(hasRatingValue)) {
                 return { status: 'failed', failure: { reason: 'noRatings' } };
             }
+            await dispatch(waitForLibrary());
             const plan = await planImport(fileTracks, selectAllTracks(getState()), (ratingKey) =>
                 selectShownRating(getState(), ratingKey),
             );

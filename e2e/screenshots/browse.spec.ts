@@ -77,6 +77,8 @@ defineScreenshots('browsing playlists', async (app, captureScreen) => {
     await app.phone.getByLabel('Limit').fill('5000');
     await app.tapButton('Save');
     await captureScreen('smart-editor-errors');
+    await app.tapButton('Cancel');
+    await captureScreen('discard-confirmation');
 });
 
 defineScreenshots('browsing an empty library', async (app, captureScreen) => {

@@ -2,7 +2,7 @@ import { t } from '.';
 import { formatByteCount, formatDuration } from './format';
 
 test('a count gets thousands separators', () => {
-    expect(t('history.trackCount', { count: 12_480 })).toBe('12,480 tracks');
+    expect(t('common.trackCount', { count: 12_480 })).toBe('12,480 tracks');
 });
 
 test('placeholder syntax in a title stays text', () => {

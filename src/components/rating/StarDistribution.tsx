@@ -40,7 +40,7 @@ export function StarDistribution({ getTrackCount, onPressBar }: StarDistribution
         const trackCount = getTrackCount(stars);
         const accessibilityProps = {
             'aria-label': t('rating.value', { count: stars }),
-            'aria-valuetext': t('history.trackCount', { count: trackCount }),
+            'aria-valuetext': t('common.trackCount', { count: trackCount }),
         };
         const bar = (
             <BarRow $gap={10} $isPressable={onPressBar !== undefined}>

@@ -1,6 +1,5 @@
 export const browse = {
     tabs: { Songs: 'Songs', Albums: 'Albums', Artists: 'Artists', Playlists: 'Playlists', Files: 'Files' },
-    songCount: { zero: 'No tracks', one: '1 track', other: '%{count} tracks' },
     disc: 'Disc %{number}',
     indexing: 'Loading your music…',
     updateList: 'Update list',

@@ -12,6 +12,7 @@ export const common = {
     remove: 'Remove',
     rename: 'Rename',
     save: 'Save',
+    trackCount: { zero: 'No tracks', one: '1 track', other: '%{count} tracks' },
     tryAgain: 'Try again',
     undo: 'Undo',
     unknownAlbum: 'Unknown album',

@@ -1,7 +1,6 @@
 export const history = {
     title: 'Insights and history',
     tabs: { insights: 'Insights', history: 'History' },
-    trackCount: { one: '1 track', other: '%{count} tracks' },
     today: 'Today',
     yesterday: 'Yesterday',
     origin: {

@@ -1,6 +1,5 @@
 export const sharing = {
     section: 'Sharing',
-    trackCount: { one: '1 track', other: '%{count} tracks' },
     love: { love: 'Loved', dislike: 'Disliked' },
     send: {
         title: 'Share Ratings',

@@ -26,7 +26,7 @@ function SharedListDetails({ id, label, receivedAt }: SharedListHeader) {
     const tracks = useMemo(() => listMatchedTracks(matches ?? []), [matches]);
     const title = t('sharing.list.name', { label });
     const subtitle = joinDetails(
-        t('sharing.trackCount', { count: items.length }),
+        t('common.trackCount', { count: items.length }),
         t('sharing.list.received', { date: format(receivedAt, 'PP') }),
     );
     const addActions = useAddActions(tracks);

@@ -25,7 +25,7 @@ export function BatchRatingSheet({ tracks, onRated }: { tracks: readonly Track[]
     const closeSheet = useCloseSheet();
     // A screen reader passes through every value on its way, so its choice needs a confirmation.
     const [adjustedStars, setAdjustedStars] = useState(0);
-    const title = t('history.trackCount', { count: tracks.length });
+    const title = t('common.trackCount', { count: tracks.length });
 
     function applyValues(values: Partial<RatingValues>, message: string) {
         closeSheet();

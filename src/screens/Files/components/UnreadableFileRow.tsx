@@ -1,10 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import styled from 'styled-components/native';
-import { ArtworkFrame, THUMBNAIL_SIZE } from '@/components/artwork/Artwork';
+import { IconTile } from '@/components/artwork/IconTile';
 import { IconButton } from '@/components/buttons/IconButton';
 import { TextButton } from '@/components/buttons/TextButton';
-import { Icon } from '@/components/Icon';
 import { Fill, Row } from '@/components/Layout';
 import { OptionalThumbnail } from '@/components/tracks/RowParts';
 import { Caption, Label, StrongCaption } from '@/components/Typography';
@@ -32,9 +31,7 @@ export function UnreadableFileRow({ file: { name, refusal } }: { file: Unreadabl
     return (
         <Container $gap={10}>
             <OptionalThumbnail>
-                <ArtworkFrame $size={THUMBNAIL_SIZE}>
-                    <Icon icon={TriangleAlert} size={20} color="danger" />
-                </ArtworkFrame>
+                <IconTile icon={TriangleAlert} color="danger" />
             </OptionalThumbnail>
             <Fill $gap={2} accessible>
                 <Label numberOfLines={1} ellipsizeMode="middle">

@@ -1,12 +1,13 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import type { PropsWithChildren } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Column, Row } from '@/components/Layout';
+import { SafeAreaList } from '@/components/lists/SafeAreaList';
+import { NamedRating } from '@/components/rating/NamedRating';
 import { RatingDisplay } from '@/components/rating/RatingDisplay';
 import { ListSheet } from '@/components/sheets/ListSheet';
 import { RowTexts } from '@/components/tracks/RowParts';
-import { Caption, Label, TabLabel } from '@/components/Typography';
+import { Caption, Label } from '@/components/Typography';
 import { getVisibleLove, type RatingEdit } from '@/domain/ratings/rating';
 import type { ImportedRating } from '@/domain/ratingsFile/ratingsFile';
 import type { TrackQuery } from '@/domain/tracks/createTrackMatcher';
@@ -47,35 +48,22 @@ function ConflictRow({ target, values }: RatingEdit) {
     const isSyncEnabled = useAppSelector(selectIsSyncEnabled);
     const stars = useAppSelector((state) => selectStars(state, target.ratingKey));
     const love = useAppSelector((state) => selectVisibleLove(state, target.ratingKey));
-    const ratings = [
-        { ownerName: t('importExport.preview.ownRating'), stars, love },
-        {
-            ownerName: t('importExport.preview.fileRating'),
-            stars: values.stars ?? stars,
-            love: getVisibleLove(values.love ?? love, isSyncEnabled),
-        },
-    ];
     return (
         <RatedRow track={target}>
-            {ratings.map((rating) => (
-                <Row key={rating.ownerName} $gap={6}>
-                    <TabLabel aria-hidden>{rating.ownerName}</TabLabel>
-                    <RatingDisplay {...rating} />
-                </Row>
-            ))}
+            <NamedRating ownerName={t('importExport.preview.ownRating')} stars={stars} love={love} />
+            <NamedRating
+                ownerName={t('importExport.preview.fileRating')}
+                stars={values.stars ?? stars}
+                love={getVisibleLove(values.love ?? love, isSyncEnabled)}
+            />
         </RatedRow>
     );
 }
 
 function TrackListSheet<Item>({ title, items, renderItem }: TrackListSheetProps<Item>) {
-    const { bottom } = useSafeAreaInsets();
     return (
-        <ListSheet title={title} caption={t('history.trackCount', { count: items.length })}>
-            <FlashList
-                data={items}
-                renderItem={renderItem}
-                contentContainerStyle={{ paddingBottom: bottom + 16 }}
-            />
+        <ListSheet title={title} caption={t('common.trackCount', { count: items.length })}>
+            <SafeAreaList data={items} renderItem={renderItem} />
         </ListSheet>
     );
 }

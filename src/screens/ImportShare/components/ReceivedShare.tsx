@@ -27,7 +27,7 @@ export function ReceivedShare({ share }: { share: DecodedShare }) {
                 header={
                     <ShareHeader
                         title={share.label}
-                        subtitle={t('sharing.trackCount', { count: share.items.length })}
+                        subtitle={t('common.trackCount', { count: share.items.length })}
                     />
                 }
             />

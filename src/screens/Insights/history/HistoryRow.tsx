@@ -6,10 +6,9 @@ import Library from 'lucide-react-native/icons/library';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Watch from 'lucide-react-native/icons/watch';
 import styled from 'styled-components/native';
-import { ArtworkFrame, THUMBNAIL_SIZE } from '@/components/artwork/Artwork';
+import { IconTile } from '@/components/artwork/IconTile';
 import { Touchable } from '@/components/buttons/Touchable';
 import { Chevron } from '@/components/form/ListRow';
-import { Icon } from '@/components/Icon';
 import { Fill } from '@/components/Layout';
 import { useOpenSheet } from '@/components/sheets/SheetProvider';
 import { OptionalThumbnail } from '@/components/tracks/RowParts';
@@ -47,14 +46,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
     return (
         <Container onPress={() => openSheet(<RevertSheet entry={entry} />)}>
             <OptionalThumbnail>
-                <ArtworkFrame $size={THUMBNAIL_SIZE}>
-                    <Icon
-                        icon={ORIGIN_ICONS[entry.origin]}
-                        size={20}
-                        color="secondaryText"
-                        strokeWidth={1.6}
-                    />
-                </ArtworkFrame>
+                <IconTile icon={ORIGIN_ICONS[entry.origin]} strokeWidth={1.6} />
             </OptionalThumbnail>
             <Fill $gap={2}>
                 <Label numberOfLines={1}>{title}</Label>

@@ -23,7 +23,7 @@ export function getEntryTitle(
 ): string {
     return trackCount === 1
         ? (renamedTitles.get(firstChange.ratingKey) ?? firstTitle)
-        : t('history.trackCount', { count: trackCount });
+        : t('common.trackCount', { count: trackCount });
 }
 
 /** Returns "Widget · 14:05". */

@@ -10,7 +10,7 @@ import { playTracks } from '@/store/queue/thunks';
 export function TracksSheet({ title, tracks }: { title: string; tracks: readonly Track[] }) {
     const dispatch = useAppDispatch();
     return (
-        <ListSheet title={title} caption={t('history.trackCount', { count: tracks.length })}>
+        <ListSheet title={title} caption={t('common.trackCount', { count: tracks.length })}>
             <SafeAreaList
                 data={tracks}
                 keyExtractor={(track) => track.id}

@@ -28,7 +28,7 @@ const ArtistRow = memo(function ArtistRow({ artist }: { artist: Artist }) {
     const navigation = useTabNavigation();
     const summary = useRatingSummary(artist.tracks);
     const coverTrack = findCoverTrack(artist.tracks);
-    const caption = t('browse.songCount', { count: artist.tracks.length });
+    const caption = t('common.trackCount', { count: artist.tracks.length });
     return (
         <LinkRow
             title={artist.name ?? t('common.unknownArtist')}

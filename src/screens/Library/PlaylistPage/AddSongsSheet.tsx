@@ -68,7 +68,7 @@ export function AddSongsSheet({ playlistId, name }: { playlistId: string; name: 
     return (
         <ListSheet
             title={t('playlists.user.addSongs')}
-            caption={joinDetails(name, t('browse.songCount', { count: trackIds.length }))}
+            caption={joinDetails(name, t('common.trackCount', { count: trackIds.length }))}
         >
             {hasSongs ? (
                 <SongPicker playlistId={playlistId} trackIds={trackIds} />

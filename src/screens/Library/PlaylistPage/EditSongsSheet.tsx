@@ -15,7 +15,7 @@ export function EditSongsSheet({ playlistId, name }: { playlistId: string; name:
     const tracks = useAppSelector((state) => selectUserPlaylistTracks(state, playlistId));
 
     return (
-        <ListSheet title={name} caption={t('browse.songCount', { count: tracks.length })}>
+        <ListSheet title={name} caption={t('common.trackCount', { count: tracks.length })}>
             <ReorderableList
                 data={tracks}
                 keyExtractor={(track) => track.id}

@@ -1,8 +1,9 @@
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import { IconTile } from '@/components/artwork/IconTile';
 import { Chevron } from '@/components/form/ListRow';
 import { Icon } from '@/components/Icon';
 import { t } from '@/i18n';
-import { IconTile, LinkRow } from '../components/LinkRow';
+import { LinkRow } from '../components/LinkRow';
 import { ListHeading } from '../components/ListHeading';
 import { useTabNavigation } from '../routes';
 import type { ListEntry } from './listEntries';

@@ -3,6 +3,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { Artwork } from '@/components/artwork/Artwork';
+import { IconTile } from '@/components/artwork/IconTile';
 import { findCoverTrack } from '@/domain/browse/trackGroup';
 import type { PlaylistSummary } from '@/domain/playlists/playlistReference';
 import { t } from '@/i18n';
@@ -10,7 +11,7 @@ import { describeRules } from '@/i18n/describeRules';
 import { useAppSelector } from '@/store/hooks';
 import { selectListedTracks } from '@/store/playlists/selectors';
 import { selectSharedListItems } from '@/store/sharedLists/selectors';
-import { IconTile, LinkRow } from '../components/LinkRow';
+import { LinkRow } from '../components/LinkRow';
 
 interface PlaylistRowProps {
     playlist: PlaylistSummary;
@@ -34,7 +35,7 @@ export function PlaylistRow({ playlist, ...rowProps }: PlaylistRowProps) {
             caption={
                 smartPlaylist
                     ? describeRules(smartPlaylist.rules, smartPlaylist.match)
-                    : t('browse.songCount', { count })
+                    : t('common.trackCount', { count })
             }
             leading={
                 coverTrack ? (

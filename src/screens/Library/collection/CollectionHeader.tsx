@@ -57,7 +57,7 @@ export function CollectionHeader({ title, subtitle, tracks }: CollectionHeaderPr
     const countText =
         summary && trackCount > 0
             ? t('browse.ratings.ratedCount', { ratedCount: summary.ratedCount, trackCount })
-            : t('browse.songCount', { count: trackCount });
+            : t('common.trackCount', { count: trackCount });
 
     return (
         <Container>

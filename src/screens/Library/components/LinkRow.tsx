@@ -1,9 +1,6 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
-import { ArtworkFrame, THUMBNAIL_SIZE } from '@/components/artwork/Artwork';
 import { Touchable, type TouchableProps } from '@/components/buttons/Touchable';
-import { Icon } from '@/components/Icon';
 import { Fill } from '@/components/Layout';
 import { useHasLargeText } from '@/components/screen/useHasLargeText';
 import { Caption, Label } from '@/components/Typography';
@@ -23,20 +20,6 @@ const Container = styled(Touchable)`
     gap: 10px;
     padding: 8px ${PAGE_MARGIN}px;
 `;
-
-const AccentFrame = styled(ArtworkFrame)`
-    background-color: ${({ theme }) => theme.colors.accentFill};
-`;
-
-/** An icon in the position of a row's artwork. */
-export function IconTile({ icon, isAccented = false }: { icon: LucideIcon; isAccented?: boolean }) {
-    const Frame = isAccented ? AccentFrame : ArtworkFrame;
-    return (
-        <Frame $size={THUMBNAIL_SIZE}>
-            <Icon icon={icon} size={20} color={isAccented ? 'accent' : 'secondaryText'} />
-        </Frame>
-    );
-}
 
 /** A row with the layout of a track row, for an artist, a playlist or an action. */
 export function LinkRow({ title, titleColor, caption, leading, trailing, ...props }: LinkRowProps) {

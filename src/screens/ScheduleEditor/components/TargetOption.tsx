@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { Artwork } from '@/components/artwork/Artwork';
+import { IconTile } from '@/components/artwork/IconTile';
 import { Icon } from '@/components/Icon';
 import type { PlaylistSummary } from '@/domain/playlists/playlistReference';
 import {
@@ -11,7 +12,7 @@ import {
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
 import { formatArtistAndAlbum } from '@/i18n/formatArtistAndAlbum';
-import { IconTile, LinkRow } from '@/screens/Library/components/LinkRow';
+import { LinkRow } from '@/screens/Library/components/LinkRow';
 import { TARGET_ICONS } from './targetIcons';
 
 export interface TargetSelectionProps {

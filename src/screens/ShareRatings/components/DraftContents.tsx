@@ -21,7 +21,7 @@ const RowMargins = styled.View`
 
 function TracksSheet({ draft }: { draft: ShareDraft }) {
     return (
-        <ListSheet title={draft.label} caption={t('sharing.trackCount', { count: draft.items.length })}>
+        <ListSheet title={draft.label} caption={t('common.trackCount', { count: draft.items.length })}>
             <SafeAreaList
                 data={draft.rankedTracks}
                 renderItem={({ item: rankedTrack }) => (
@@ -41,7 +41,7 @@ export function DraftContents({ draft }: { draft: ShareDraft }) {
         <Section title={t('sharing.contents.title')} footer={t('sharing.contents.footer')}>
             <ListRow
                 icon={ListMusic}
-                title={t('sharing.trackCount', { count: draft.items.length })}
+                title={t('common.trackCount', { count: draft.items.length })}
                 caption={t('sharing.contents.tracks')}
                 onPress={() => openSheet(<TracksSheet draft={draft} />)}
             />

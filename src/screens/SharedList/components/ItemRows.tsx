@@ -1,14 +1,13 @@
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import styled from 'styled-components/native';
-import { ArtworkFrame, THUMBNAIL_SIZE } from '@/components/artwork/Artwork';
-import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/artwork/IconTile';
 import { Column, Row } from '@/components/Layout';
-import { RatingDisplay } from '@/components/rating/RatingDisplay';
+import { NamedRating } from '@/components/rating/NamedRating';
 import { useOpenSheet } from '@/components/sheets/SheetProvider';
 import { OptionalThumbnail, RowTexts } from '@/components/tracks/RowParts';
 import { TrackRow } from '@/components/tracks/TrackRow';
 import { Caption, Label, TabLabel } from '@/components/Typography';
-import { getVisibleLove, type RatingValues } from '@/domain/ratings/rating';
+import { getVisibleLove } from '@/domain/ratings/rating';
 import type { SharedItem } from '@/domain/sharing/share';
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
@@ -33,15 +32,6 @@ const MissingRow = styled(Row)`
     flex-wrap: wrap;
     padding: 8px 12px 8px ${PAGE_MARGIN}px;
 `;
-
-function NamedRating({ ownerName, stars, love }: RatingValues & { ownerName: string }) {
-    return (
-        <Row $gap={6}>
-            <TabLabel aria-hidden>{ownerName}</TabLabel>
-            <RatingDisplay ownerName={ownerName} stars={stars} love={love} />
-        </Row>
-    );
-}
 
 function SenderRating({ item }: { item: SharedItem }) {
     const love = getVisibleLove(item.love, useAppSelector(selectIsSyncEnabled));
@@ -83,9 +73,7 @@ export function MissingItemRow({ item }: { item: SharedItem }) {
     return (
         <MissingRow $gap={10}>
             <OptionalThumbnail>
-                <ArtworkFrame $size={THUMBNAIL_SIZE}>
-                    <Icon icon={CircleDashed} size={18} color="outline" />
-                </ArtworkFrame>
+                <IconTile icon={CircleDashed} size={18} color="outline" />
             </OptionalThumbnail>
             <RowTexts>
                 <Label numberOfLines={1} $color="secondaryText">

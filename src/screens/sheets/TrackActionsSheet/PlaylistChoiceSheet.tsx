@@ -1,10 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { IconTile } from '@/components/artwork/IconTile';
 import { SafeAreaList } from '@/components/lists/SafeAreaList';
 import { ListSheet } from '@/components/sheets/ListSheet';
 import { useCloseSheet, useOpenSheet } from '@/components/sheets/SheetProvider';
 import type { PlaylistSummary } from '@/domain/playlists/playlistReference';
 import { t } from '@/i18n';
-import { IconTile, LinkRow } from '@/screens/Library/components/LinkRow';
+import { LinkRow } from '@/screens/Library/components/LinkRow';
 import { PlaylistRow } from '@/screens/Library/Playlists/PlaylistRow';
 import { useAppSelector } from '@/store/hooks';
 import { selectPlaylistSummaries } from '@/store/playlists/selectors';

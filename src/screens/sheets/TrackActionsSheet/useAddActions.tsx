@@ -15,7 +15,7 @@ import { PlaylistChoiceSheet } from './PlaylistChoiceSheet';
 /** Returns the title of a single track, or "12 songs". */
 function describeTracks(tracks: readonly Track[]): string {
     const onlyTrack = tracks.length === 1 ? tracks[0] : undefined;
-    return onlyTrack?.title ?? t('browse.songCount', { count: tracks.length });
+    return onlyTrack?.title ?? t('common.trackCount', { count: tracks.length });
 }
 
 /** Returns the actions that add `tracks` to the queue or to a playlist. */

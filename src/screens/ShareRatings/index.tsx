@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
+import { useAsyncResult } from '@/components/hooks/useAsyncResult';
 import { NavigationBar } from '@/components/screen/NavigationBar';
 import { Screen } from '@/components/screen/Screen';
 import { useOpenSheet } from '@/components/sheets/SheetProvider';
 import { LoadingState } from '@/components/status/LoadingState';
-import { useAsyncResult } from '@/components/useAsyncResult';
 import { t } from '@/i18n';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectIsLibrarySettled } from '@/store/library/selectors';

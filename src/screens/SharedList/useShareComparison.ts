@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { useAsyncResult } from '@/components/useAsyncResult';
+import { useAsyncResult } from '@/components/hooks/useAsyncResult';
 import { compareShare, matchItems, type ShareComparison } from '@/domain/sharing/compareShare';
 import type { SharedItem } from '@/domain/sharing/share';
 import { useAppSelector } from '@/store/hooks';

@@ -1,5 +1,5 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { useCurrentTime } from '@/components/useCurrentTime';
+import { useCurrentTime } from '@/components/hooks/useCurrentTime';
 import { t } from '@/i18n';
 import { useAppSelector } from '@/store/hooks';
 import {

@@ -1,11 +1,11 @@
 import { ListRow } from '@/components/form/ListRow';
 import { Section } from '@/components/form/Section';
 import { Artwork } from '@/components/artwork/Artwork';
+import { AverageStars } from '@/components/rating/AverageStars';
 import { useOpenSheet } from '@/components/sheets/SheetProvider';
 import { findCoverTrack, type TrackGroup } from '@/domain/browse/trackGroup';
 import type { RankedGroup } from '@/domain/insights/computeInsights';
 import { t } from '@/i18n';
-import { AverageStars } from '@/screens/Library/components/AverageStars';
 import { TracksSheet } from './TracksSheet';
 
 interface RankingProps<Group extends TrackGroup> {

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { useAsyncResult } from '@/components/useAsyncResult';
+import { useAsyncResult } from '@/components/hooks/useAsyncResult';
 import { computeInsights, type Insights } from '@/domain/insights/computeInsights';
 import { createTrackLookup, selectLookupState } from '@/store/browse/trackLookups';
 import { selectBrowseIndex, selectIsMusicLoading } from '@/store/browseIndex/selectors';

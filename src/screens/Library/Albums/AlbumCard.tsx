@@ -3,12 +3,12 @@ import styled from 'styled-components/native';
 import { Artwork } from '@/components/artwork/Artwork';
 import { Touchable } from '@/components/buttons/Touchable';
 import { Fill, Row } from '@/components/Layout';
+import { AverageStars, describeAverage } from '@/components/rating/AverageStars';
 import { Caption, COMPACT_FONT_SCALE, Label } from '@/components/Typography';
 import type { Album } from '@/domain/browse/albums';
 import { findCoverTrack } from '@/domain/browse/trackGroup';
 import { t } from '@/i18n';
 import { joinDetails } from '@/i18n/format';
-import { AverageStars, describeAverage } from '../components/AverageStars';
 import { useRatingSummary } from '../hooks/useRatingSummary';
 import { useTabNavigation } from '../routes';
 

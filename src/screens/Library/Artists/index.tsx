@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import styled from 'styled-components/native';
 import { Artwork, THUMBNAIL_SIZE } from '@/components/artwork/Artwork';
+import { LinkRow } from '@/components/lists/LinkRow';
+import { AverageStars, describeAverage } from '@/components/rating/AverageStars';
 import { Screen } from '@/components/screen/Screen';
 import type { Artist } from '@/domain/browse/artists';
 import { ARTIST_SORTS } from '@/domain/browse/listOptions';
@@ -10,8 +12,6 @@ import { joinDetails } from '@/i18n/format';
 import { selectArtistList } from '@/store/browse/selectors';
 import { listOptionsChanged } from '@/store/browse/slice';
 import { useAppDispatch } from '@/store/hooks';
-import { AverageStars, describeAverage } from '../components/AverageStars';
-import { LinkRow } from '../components/LinkRow';
 import { TabContent } from '../components/TabContent';
 import { TabList } from '../components/TabList';
 import { TabTitleBar } from '../components/TabTitleBar';

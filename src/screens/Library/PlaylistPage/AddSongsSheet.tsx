@@ -4,6 +4,7 @@ import { SearchField } from '@/components/form/SearchField';
 import { SafeAreaList } from '@/components/lists/SafeAreaList';
 import { ListSheet } from '@/components/sheets/ListSheet';
 import { EmptyState } from '@/components/status/EmptyState';
+import { CorrectionNote, NoSearchResults } from '@/components/status/SearchFeedback';
 import { searchItems } from '@/domain/search/search';
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
@@ -12,7 +13,6 @@ import { selectBrowseIndex, selectIndexedSongs } from '@/store/browseIndex/selec
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectUserTrackIds } from '@/store/playlists/selectors';
 import { addPlaylistTracks, removePlaylistTrack } from '@/store/playlists/thunks';
-import { CorrectionNote, NoSearchResults } from '../components/SearchFeedback';
 import { SelectableTrackRow } from '../components/SelectableTrackRow';
 
 function SongPicker({ playlistId, trackIds }: { playlistId: string; trackIds: readonly string[] }) {

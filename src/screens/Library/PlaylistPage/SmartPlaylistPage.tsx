@@ -2,6 +2,7 @@ import Dices from 'lucide-react-native/icons/dices';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { Button } from '@/components/buttons/Button';
+import { useSmartPlaylistRows } from '@/components/playlists/useSmartPlaylistRows';
 import { EmptyState } from '@/components/status/EmptyState';
 import { createId } from '@/domain/ids/createId';
 import type { SmartPlaylist } from '@/domain/smartPlaylists/smartPlaylist';
@@ -14,7 +15,6 @@ import { CollectionPage } from '../collection/CollectionPage';
 import { MissingPage } from '../collection/MissingPage';
 import { SortingState } from '../components/SortingState';
 import { UpdateListButton } from '../components/UpdateListButton';
-import { useSmartPlaylistRows } from '../hooks/useSmartPlaylistRows';
 import { EmptyPlaylistPage } from './EmptyPlaylistPage';
 import { useDeleteAction, useShareAction } from './playlistActions';
 

@@ -2,12 +2,12 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import { IconTile } from '@/components/artwork/IconTile';
 import { Chevron } from '@/components/form/ListRow';
 import { Icon } from '@/components/Icon';
+import { LinkRow } from '@/components/lists/LinkRow';
+import { PlaylistRow } from '@/components/playlists/PlaylistRow';
 import { t } from '@/i18n';
-import { LinkRow } from '../components/LinkRow';
 import { ListHeading } from '../components/ListHeading';
 import { useTabNavigation } from '../routes';
 import type { ListEntry } from './listEntries';
-import { PlaylistRow } from './PlaylistRow';
 import { useCreateActions, useTemplateActions } from './useCreateActions';
 
 export function EntryRow({ entry }: { entry: ListEntry }) {

@@ -4,13 +4,13 @@ import styled from 'styled-components/native';
 import { TextButton } from '@/components/buttons/TextButton';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
+import { describeAverage } from '@/components/rating/AverageStars';
 import { Caption, COMPACT_FONT_SCALE, Label, Subtitle, Title } from '@/components/Typography';
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
 import { joinDetails } from '@/i18n/format';
 import { useStartQuickRate } from '@/screens/QuickRate/useStartQuickRate';
 import { MIN_TOUCH_SIZE, PAGE_MARGIN } from '@/theme';
-import { describeAverage } from '../components/AverageStars';
 import { useRatingSummary } from '../hooks/useRatingSummary';
 import { PlayButtons } from './PlayButtons';
 

@@ -8,14 +8,14 @@ import { Chip } from '@/components/buttons/Chip';
 import { IconButton } from '@/components/buttons/IconButton';
 import { Fill, Row } from '@/components/Layout';
 import { useAndroidBackButton } from '@/components/screen/useAndroidBackButton';
+import { MenuButton } from '@/components/sheets/MenuButton';
 import { useOpenSheet } from '@/components/sheets/SheetProvider';
 import { COMPACT_FONT_SCALE, Heading } from '@/components/Typography';
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
 import { BatchRatingSheet } from '@/screens/sheets/BatchRatingSheet';
-import { useAddActions } from '@/screens/sheets/TrackActionsSheet/useAddActions';
+import { useAddActions } from '@/screens/sheets/useAddActions';
 import type { TrackSelection } from '../hooks/useTrackSelection';
-import { MenuButton } from './MenuButton';
 
 const Bar = styled(Row)`
     min-height: 52px;

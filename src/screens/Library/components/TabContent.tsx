@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { Button } from '@/components/buttons/Button';
 import { SearchField } from '@/components/form/SearchField';
 import { EmptyState } from '@/components/status/EmptyState';
+import { CorrectionNote, NoSearchResults } from '@/components/status/SearchFeedback';
 import { t } from '@/i18n';
 import { filtersCleared } from '@/store/browse/slice';
 import { selectIndexedSongs } from '@/store/browseIndex/selectors';
@@ -11,7 +12,6 @@ import { LibraryAccessBanner } from '../access/LibraryAccessBanner';
 import type { TabResults } from '../hooks/useTabResults';
 import { FilterChips } from './FilterChips';
 import { NoMusic } from './NoMusic';
-import { CorrectionNote, NoSearchResults } from './SearchFeedback';
 import { SortingState } from './SortingState';
 
 interface TabContentProps {

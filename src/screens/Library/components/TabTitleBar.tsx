@@ -6,6 +6,7 @@ import { IconButton } from '@/components/buttons/IconButton';
 import { LargeTitleBar } from '@/components/screen/LargeTitleBar';
 import type { SheetAction } from '@/components/sheets/ActionSheet';
 import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
+import { MenuButton } from '@/components/sheets/MenuButton';
 import { useOpenSheet } from '@/components/sheets/SheetProvider';
 import { filterBySource } from '@/domain/browse/arrangeLists';
 import type { AlbumSort, ArtistSort, SongSort } from '@/domain/browse/listOptions';
@@ -17,7 +18,6 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { playTracks } from '@/store/queue/thunks';
 import { useSourceSheet } from '../hooks/useSourceSheet';
 import type { TabResults } from '../hooks/useTabResults';
-import { MenuButton } from './MenuButton';
 import { UpdateListButton } from './UpdateListButton';
 
 interface TabTitleBarProps<Sort> {

@@ -1,4 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
+import { useAsyncSnapshot } from '@/components/hooks/useAsyncSnapshot';
+import { useSnapshot } from '@/components/hooks/useSnapshot';
 import type { IndexedList } from '@/domain/browse/browseIndex';
 import type { ListOptions } from '@/domain/browse/listOptions';
 import type { Searchable } from '@/domain/search/scanItems';
@@ -7,8 +9,6 @@ import { selectLookupState } from '@/store/browse/trackLookups';
 import { selectBrowseIndex } from '@/store/browseIndex/selectors';
 import { useAppSelector } from '@/store/hooks';
 import type { RootState } from '@/store/types';
-import { useAsyncSnapshot } from './useAsyncSnapshot';
-import { useSnapshot } from './useSnapshot';
 
 export interface TabResults<Item> extends SearchResult<Item> {
     /** The options by which `items` are filtered and sorted. */

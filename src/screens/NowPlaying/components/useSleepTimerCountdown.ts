@@ -1,4 +1,4 @@
-import { useCurrentTime } from '@/components/useCurrentTime';
+import { useCurrentTime } from '@/components/hooks/useCurrentTime';
 import { formatDuration } from '@/i18n/format';
 import { useAppSelector } from '@/store/hooks';
 import { selectSleepTimerRemainingSeconds } from '@/store/sleepTimer/selectors';

@@ -1,12 +1,12 @@
 import styled from 'styled-components/native';
 import { Touchable } from '@/components/buttons/Touchable';
+import { DayBadge } from '@/components/DayBadge';
 import { FieldError } from '@/components/form/FieldError';
 import { Card, Column, Row } from '@/components/Layout';
 import { useIsNarrowScreen } from '@/components/screen/useIsNarrowScreen';
 import { StrongCaption } from '@/components/Typography';
 import { t } from '@/i18n';
-import { DayBadge } from '@/screens/Schedules/components/DayBadge';
-import { formatWeekday, WEEKDAYS } from '@/screens/Schedules/weekdays';
+import { formatWeekday, WEEKDAYS } from '@/i18n/weekdays';
 import { MIN_TOUCH_SIZE } from '@/theme';
 
 /** On a narrow phone the row grows into the page margins, so that every target keeps its full size. */

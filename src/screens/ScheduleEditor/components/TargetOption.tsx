@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { Artwork } from '@/components/artwork/Artwork';
 import { IconTile } from '@/components/artwork/IconTile';
 import { Icon } from '@/components/Icon';
+import { LinkRow } from '@/components/lists/LinkRow';
 import type { PlaylistSummary } from '@/domain/playlists/playlistReference';
 import {
     createPlaylistTarget,
@@ -12,7 +13,6 @@ import {
 import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
 import { formatArtistAndAlbum } from '@/i18n/formatArtistAndAlbum';
-import { LinkRow } from '@/screens/Library/components/LinkRow';
 import { TARGET_ICONS } from './targetIcons';
 
 export interface TargetSelectionProps {

@@ -1,5 +1,6 @@
 import styled from 'styled-components/native';
 import { Touchable } from '@/components/buttons/Touchable';
+import { DayBadge } from '@/components/DayBadge';
 import { Toggle } from '@/components/form/Toggle';
 import { Card, Row } from '@/components/Layout';
 import { formatTime } from '@/components/timePicker/formatTime';
@@ -8,13 +9,12 @@ import { BodyText } from '@/components/Typography';
 import type { Schedule } from '@/domain/schedules/schedule';
 import { t } from '@/i18n';
 import { joinDetails } from '@/i18n/format';
+import { formatWeekday, WEEKDAYS } from '@/i18n/weekdays';
 import { useRootNavigation } from '@/screens/routes';
 import { useAppSelector } from '@/store/hooks';
 import { selectTargetStatus, type TargetStatus } from '@/store/schedules/targetSelectors';
 import { formatNextFireAt } from '../formatNextFireAt';
 import { useSaveSchedule } from '../useSaveSchedule';
-import { formatWeekday, WEEKDAYS } from '../weekdays';
-import { DayBadge } from './DayBadge';
 
 const Summary = styled(Touchable)`
     padding: 14px 16px 16px;

@@ -1,11 +1,11 @@
 import { useDeferredValue, useMemo } from 'react';
 import styled from 'styled-components/native';
 import { Column } from '@/components/Layout';
+import { useSmartPlaylistRows } from '@/components/playlists/useSmartPlaylistRows';
 import { TrackRow } from '@/components/tracks/TrackRow';
 import { Caption, Heading } from '@/components/Typography';
 import { getPreviewCriteria, type CriteriaDraft } from '@/domain/smartPlaylists/draft';
 import { t } from '@/i18n';
-import { useSmartPlaylistRows } from '@/screens/Library/hooks/useSmartPlaylistRows';
 import { useAppDispatch } from '@/store/hooks';
 import { playTracks } from '@/store/queue/thunks';
 import { PAGE_MARGIN } from '@/theme';

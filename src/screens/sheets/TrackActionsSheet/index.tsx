@@ -7,7 +7,7 @@ import type { Track } from '@/domain/tracks/track';
 import { t } from '@/i18n';
 import { formatArtistAndAlbum } from '@/i18n/formatArtistAndAlbum';
 import { useRootNavigation } from '@/screens/routes';
-import { useAddActions } from './useAddActions';
+import { useAddActions } from '../useAddActions';
 import { usePageActions } from './usePageActions';
 
 interface TrackActionsSheetProps {

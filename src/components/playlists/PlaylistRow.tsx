@@ -2,8 +2,6 @@ import ListMusic from 'lucide-react-native/icons/list-music';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { Artwork } from '@/components/artwork/Artwork';
-import { IconTile } from '@/components/artwork/IconTile';
 import { findCoverTrack } from '@/domain/browse/trackGroup';
 import type { PlaylistSummary } from '@/domain/playlists/playlistReference';
 import { t } from '@/i18n';
@@ -11,7 +9,9 @@ import { describeRules } from '@/i18n/describeRules';
 import { useAppSelector } from '@/store/hooks';
 import { selectListedTracks } from '@/store/playlists/selectors';
 import { selectSharedListItems } from '@/store/sharedLists/selectors';
-import { LinkRow } from '../components/LinkRow';
+import { Artwork } from '../artwork/Artwork';
+import { IconTile } from '../artwork/IconTile';
+import { LinkRow } from '../lists/LinkRow';
 
 interface PlaylistRowProps {
     playlist: PlaylistSummary;

@@ -1,15 +1,15 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { IconTile } from '@/components/artwork/IconTile';
+import { LinkRow } from '@/components/lists/LinkRow';
 import { SafeAreaList } from '@/components/lists/SafeAreaList';
+import { PlaylistRow } from '@/components/playlists/PlaylistRow';
 import { ListSheet } from '@/components/sheets/ListSheet';
 import { useCloseSheet, useOpenSheet } from '@/components/sheets/SheetProvider';
 import type { PlaylistSummary } from '@/domain/playlists/playlistReference';
 import { t } from '@/i18n';
-import { LinkRow } from '@/screens/Library/components/LinkRow';
-import { PlaylistRow } from '@/screens/Library/Playlists/PlaylistRow';
 import { useAppSelector } from '@/store/hooks';
 import { selectPlaylistSummaries } from '@/store/playlists/selectors';
-import { NewPlaylistSheet } from '../NewPlaylistSheet';
+import { NewPlaylistSheet } from './NewPlaylistSheet';
 
 interface PlaylistChoiceSheetProps {
     caption: string;

@@ -7,8 +7,8 @@ import { selectLookupState } from '@/store/browse/trackLookups';
 import { selectBrowseIndex } from '@/store/browseIndex/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { loadSmartPlaylistTracks } from '@/store/smartPlaylists/selectors';
-import { useAsyncSnapshot } from './useAsyncSnapshot';
-import { useSnapshot } from './useSnapshot';
+import { useAsyncSnapshot } from '../hooks/useAsyncSnapshot';
+import { useSnapshot } from '../hooks/useSnapshot';
 
 interface SmartPlaylistRows {
     /** The tracks that match now. */

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
-import { Touchable, type TouchableProps } from '@/components/buttons/Touchable';
-import { Fill } from '@/components/Layout';
-import { useHasLargeText } from '@/components/screen/useHasLargeText';
-import { Caption, Label } from '@/components/Typography';
 import { PAGE_MARGIN, type ColorName } from '@/theme';
+import { Touchable, type TouchableProps } from '../buttons/Touchable';
+import { Fill } from '../Layout';
+import { useHasLargeText } from '../screen/useHasLargeText';
+import { Caption, Label } from '../Typography';
 
 interface LinkRowProps extends TouchableProps {
     title: string;

@@ -1,10 +1,10 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { PropsWithChildren } from 'react';
 import styled from 'styled-components/native';
-import { EmptyState } from '@/components/status/EmptyState';
-import { Caption } from '@/components/Typography';
 import { t } from '@/i18n';
 import { PAGE_MARGIN } from '@/theme';
+import { Caption } from '../Typography';
+import { EmptyState } from './EmptyState';
 
 const Note = styled(Caption)`
     padding: 4px ${PAGE_MARGIN}px;

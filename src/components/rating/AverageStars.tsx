@@ -1,9 +1,9 @@
 import Star from 'lucide-react-native/icons/star';
-import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Layout';
-import { COMPACT_FONT_SCALE, TimeCaption } from '@/components/Typography';
 import { getAverageStars, type RatingSummary } from '@/domain/browse/ratingSummary';
 import { t } from '@/i18n';
+import { Icon } from '../Icon';
+import { Row } from '../Layout';
+import { COMPACT_FONT_SCALE, TimeCaption } from '../Typography';
 
 function formatAverage(summary: RatingSummary | null): string | undefined {
     return (summary && getAverageStars(summary))?.toFixed(1);

@@ -1,7 +1,7 @@
 import styled, { useTheme } from 'styled-components/native';
-import { COMPACT_FONT_SCALE, StrongCaption } from '@/components/Typography';
+import { formatWeekday } from '@/i18n/weekdays';
 import type { ColorName } from '@/theme';
-import { formatWeekday } from '../weekdays';
+import { COMPACT_FONT_SCALE, StrongCaption } from './Typography';
 
 /** On a light card, accent text on `accentFill` has a contrast below 4.5. */
 const SELECTED_COLORS = {

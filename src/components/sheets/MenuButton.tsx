@@ -1,8 +1,8 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { IconButton } from '@/components/buttons/IconButton';
-import { ActionSheet, type SheetAction } from '@/components/sheets/ActionSheet';
-import { useOpenSheet } from '@/components/sheets/SheetProvider';
 import { t } from '@/i18n';
+import { IconButton } from '../buttons/IconButton';
+import { ActionSheet, type SheetAction } from './ActionSheet';
+import { useOpenSheet } from './SheetProvider';
 
 interface MenuButtonProps {
     title: string;

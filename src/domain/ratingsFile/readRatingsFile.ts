@@ -11,7 +11,7 @@ import {
     type RatingsParser,
 } from './ratingsFile';
 
-export const RATINGS_CHUNK_SIZE = 64 * 1024;
+export const RATINGS_CHUNK_SIZE = 16 * 1024;
 
 /**
  * Streams a Library.xml or a CSV file, and lists its tracks in order, including the unrated ones. The format

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 import { applyCursorChange, type CursorChange, type CursorEntry } from '@/domain/sync/syncCursor';
 import type { SyncLocation } from '@/domain/sync/syncLocation';
 import { ratingsChanged } from '../ratings/slice';
@@ -47,7 +47,8 @@ const slice = createSlice({
             location: action.payload,
         }),
         cursorAdvanced(state, action: PayloadAction<{ change: CursorChange; nowMs: number }>) {
-            state.cursor = applyCursorChange(state.cursor, action.payload.change);
+            // Reading the draft would create a proxy for each entry.
+            state.cursor = applyCursorChange(original(state.cursor), action.payload.change);
             state.lastTransferAt = action.payload.nowMs;
         },
         fullMergeStarted: clearCursor,

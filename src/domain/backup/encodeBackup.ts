@@ -48,6 +48,10 @@ export function* encodeBackup(backup: Backup): Generator<FileChunk> {
         contentSize += bytes.length;
         assertBackupSize(contentSize);
         gzip.push(bytes, isLast);
+        if (output.length === 0) {
+            // fflate would otherwise buffer the first 96 KB, and compress them in one long task.
+            gzip.flush();
+        }
         return concatenateBytes(output.splice(0));
     }
 

@@ -9,6 +9,10 @@ type UncheckedFields<Shape> = Partial<Record<keyof Shape, unknown>>;
 /** The largest value that `Date` accepts. */
 const MAX_TIMESTAMP = 8.64e15;
 
+/** Hermes would otherwise look up these globals for each record. */
+const { isFinite } = Number;
+const INHERITED_PROPERTIES = Object.prototype;
+
 export function toPortableRating({ syncState, ...portableRating }: Rating): PortableRating {
     return portableRating;
 }
@@ -24,7 +28,7 @@ function isFieldVersion(value: unknown): boolean {
 
 /** Rating keys index plain objects, so the name of an inherited property cannot be one. */
 export function isRatingKey(value: unknown): boolean {
-    return typeof value === 'string' && value !== '' && !(value in Object.prototype);
+    return typeof value === 'string' && value !== '' && !(value in INHERITED_PROPERTIES);
 }
 
 /** Validates a record from a file. It runs 100,000 times in a first sync, which rules out a schema library. */
@@ -36,7 +40,7 @@ export function isPortableRating(value: unknown): value is PortableRating {
         isOptionalText(rating.artist) &&
         isOptionalText(rating.album) &&
         isOptionalText(rating.catalogId) &&
-        (rating.durationMs === null || Number.isFinite(rating.durationMs)) &&
+        (rating.durationMs === null || isFinite(rating.durationMs)) &&
         isIntegerUpTo(rating.stars, MAX_STARS) &&
         (rating.love === 'none' || rating.love === 'love' || rating.love === 'dislike') &&
         isFieldVersion(rating) &&

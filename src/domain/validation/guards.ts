@@ -10,7 +10,7 @@ export const isBoolean: Guard = (value) => typeof value === 'boolean';
 export const isCount: Guard = (value) => Number.isSafeInteger(value) && (value as number) >= 0;
 
 export function isIntegerUpTo(value: unknown, max: number): boolean {
-    return typeof value === 'number' && Number.isInteger(value) && value >= 0 && value <= max;
+    return typeof value === 'number' && value >= 0 && value <= max && value % 1 === 0;
 }
 
 export function isRecord(value: unknown): value is Record<string, unknown> {

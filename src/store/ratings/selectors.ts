@@ -11,7 +11,11 @@ export function selectShownRating(
     ratingKey: string,
 ): Rating | undefined {
     let shown = getEntry(ratings, ratingKey);
-    for (const linkedKey of ratingLinks.get(ratingKey) ?? []) {
+    const linkedKeys = ratingLinks.get(ratingKey);
+    if (!linkedKeys) {
+        return shown;
+    }
+    for (const linkedKey of linkedKeys) {
         const linked = getEntry(ratings, linkedKey);
         if (linked) {
             shown = shown ? mergeRatings(shown, linked) : linked;

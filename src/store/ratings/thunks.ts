@@ -39,7 +39,7 @@ export function applyRatings(
                     : resolveLocalRating(stored, incoming, state.settings.syncEnabled);
             if (rating !== stored) {
                 const shown = selectShownRating(state, rating.trackId);
-                const current = shown ? mergeRatings(shown, rating) : rating;
+                const current = shown && shown !== stored ? mergeRatings(shown, rating) : rating;
                 changesByKey.set(rating.trackId, { rating, previous: shown ?? UNRATED, current });
             }
         }

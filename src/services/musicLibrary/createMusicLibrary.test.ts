@@ -80,3 +80,12 @@ describe('Android track ids', () => {
             PROPERTY_OPTIONS,
         ));
 });
+
+test('a scan whose query is closed early fails instead of reporting fewer songs', async () => {
+    const musicLibrary = createLibrary('ios', Array(10_000).fill({ title: 'Canopy' }));
+
+    // The two scans share one native query, which the first closes before the last page of the second.
+    const [, secondScan] = await Promise.allSettled([readAllSongs(musicLibrary), readAllSongs(musicLibrary)]);
+
+    expect(secondScan).toMatchObject({ reason: { message: expect.stringContaining('has only 0 songs') } });
+});

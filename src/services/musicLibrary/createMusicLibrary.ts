@@ -35,6 +35,11 @@ export function createMusicLibrary(
         try {
             for (let offset = 0; offset < totalCount; offset += PAGE_SIZE) {
                 const page = await nativeLibrary.readSongs(offset, PAGE_SIZE);
+                if (page.length < Math.min(PAGE_SIZE, totalCount - offset)) {
+                    throw new Error(
+                        `The page at offset ${offset} of totalCount ${totalCount} has only ${page.length} songs`,
+                    );
+                }
                 onPage(page.map(convertSong), totalCount);
             }
         } finally {

@@ -87,8 +87,12 @@ async function deleteFile(launch: Launch): Promise<void> {
     const startedAt = Date.now();
     runningDeletions.set(track, { removesRating });
     await store.dispatch(deleteImportedTrack(track));
+    if (injector.isKilled) {
+        // The deletion stays listed as running, which allows either outcome.
+        return;
+    }
     runningDeletions.delete(track);
-    if (removesRating && !injector.isKilled) {
+    if (removesRating) {
         model.allowDeletion(track.title, Date.now());
         const isGone = selectAllTracks(store.getState()).every(({ title }) => title !== track.title);
         if (isGone && wasLibraryReady && !store.getState().storage.hasWriteError) {

@@ -1,13 +1,8 @@
 import { addListener } from '@reduxjs/toolkit';
-import { selectAreRatingLinksCurrent } from '../ratingLinks/selectors';
+import { selectIsLibraryComplete } from '../ratingLinks/selectors';
 import type { AppDispatch, AppThunk, RootState } from '../types';
-import { selectIsLibrarySettled } from './selectors';
 
 const addAppListener = addListener.withTypes<RootState, AppDispatch>();
-
-function selectIsLibraryComplete(state: RootState): boolean {
-    return selectIsLibrarySettled(state) && selectAreRatingLinksCurrent(state);
-}
 
 /** Resolves once the first scan has ended and its tracks show their ratings. */
 export function waitForLibrary(): AppThunk<Promise<void>> {

@@ -1,21 +1,15 @@
 import { t } from '@/i18n';
-import { selectIsLibrarySettled } from '../library/selectors';
 import { selectIsInForeground } from '../lifecycle/slice';
 import { noticeShown } from '../notice/slice';
 import { progressReported, selectIsPlaying } from '../playback/slice';
 import { playTracks } from '../queue/thunks';
-import { selectAreRatingLinksCurrent } from '../ratingLinks/selectors';
+import { selectIsLibraryComplete } from '../ratingLinks/selectors';
 import { setSleepTimer } from '../sleepTimer/thunks';
-import type { RootState, StartListening } from '../types';
+import type { StartListening } from '../types';
 import { waitForState } from '../waitForState';
 import { notificationPressed, occurrenceRequested } from './actions';
 import { scheduleUpdated, selectSchedule } from './slice';
 import { loadTargetTracks } from './targetSelectors';
-
-/** A smart playlist needs the ratings that are linked from other devices too. */
-function selectCanResolveTargets(state: RootState): boolean {
-    return selectIsLibrarySettled(state) && selectAreRatingLinksCurrent(state);
-}
 
 /** Plays occurrences. */
 export function addOccurrenceListeners(startListening: StartListening): void {
@@ -32,7 +26,7 @@ export function addOccurrenceListeners(startListening: StartListening): void {
         actionCreator: occurrenceRequested,
         effect: async ({ payload: { scheduleId: id, fireAt } }, listener) => {
             const { condition, dispatch, getState } = listener;
-            await waitForState(listener, selectCanResolveTargets);
+            await waitForState(listener, selectIsLibraryComplete);
             const target = selectSchedule(getState(), id);
             const tracks = target ? await loadTargetTracks(getState(), target) : [];
             // Another request for this occurrence may have played it while the tracks were loading.
